@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import type { BackupSection } from '../../types/backupSection';
+import { appearanceSchema, periodSchema } from '../../types/settings';
+
+// The catalog URL is excluded: a restored file must not redirect network requests.
+const rowSchema = z.discriminatedUnion('name', [
+  z.object({ name: z.literal('appearance'), value: appearanceSchema }),
+  z.object({ name: z.literal('period'), value: periodSchema }),
+]);
+
+export const preferencesSection: BackupSection<z.infer<typeof rowSchema>> = {
+  name: 'preferences',
+  rowSchema,
+  exportRows: sql =>
+    sql.selectAll(
+      `SELECT name, value_json ->> '$' AS value FROM settings
+       WHERE name IN ('appearance', 'period') ORDER BY name`,
+    ),
+  async mergeRows(transaction, rows) {
+    const inserted = await transaction.selectAll(
+      `INSERT OR IGNORE INTO settings (name, value_json)
+       SELECT value ->> 'name', value -> 'value' FROM json_each(?)
+       RETURNING name`,
+      [JSON.stringify(rows)],
+    );
+    return inserted.length;
+  },
+};

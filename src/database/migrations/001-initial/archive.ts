@@ -1,0 +1,1 @@
+export const archiveSchema: string[] = [];

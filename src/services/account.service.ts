@@ -1,0 +1,5 @@
+export type AccountService = ReturnType<typeof createAccountService>;
+
+export function createAccountService(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type AdjustmentsService = ReturnType<typeof createAdjustmentsService>;
+
+export function createAdjustmentsService(_dependencies: object) {
+  return {};
+}

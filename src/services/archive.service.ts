@@ -1,0 +1,5 @@
+export type ArchiveService = ReturnType<typeof createArchiveService>;
+
+export function createArchiveService(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type BackupService = ReturnType<typeof createBackupService>;
+
+export function createBackupService(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type CatalogService = ReturnType<typeof createCatalogService>;
+
+export function createCatalogService(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type CsvExportService = ReturnType<typeof createCsvExportService>;
+
+export function createCsvExportService(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type OffersService = ReturnType<typeof createOffersService>;
+
+export function createOffersService(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type RepeatBuysService = ReturnType<typeof createRepeatBuysService>;
+
+export function createRepeatBuysService(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type SearchService = ReturnType<typeof createSearchService>;
+
+export function createSearchService(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type SpendingService = ReturnType<typeof createSpendingService>;
+
+export function createSpendingService(_dependencies: object) {
+  return {};
+}

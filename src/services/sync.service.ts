@@ -1,0 +1,5 @@
+export type SyncService = ReturnType<typeof createSyncService>;
+
+export function createSyncService(_dependencies: object) {
+  return {};
+}

@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { centsSchema, itemNumberSchema, localDateSchema } from './primitives';
+
+export const channelSchema = z.enum(['warehouse', 'online', 'weekly']);
+export type Channel = z.infer<typeof channelSchema>;
+
+export const offerSchema = z.object({
+  /** Stable across refreshes; an offer in several channels has one id. */
+  id: z.string(),
+  /** Null for an offer that can be browsed but never matched. */
+  itemNumber: itemNumberSchema.nullable(),
+  name: z.string(),
+  channels: z.array(channelSchema).min(1),
+  /** The final price, with any discount already subtracted. */
+  offerPrice: centsSchema.nullable(),
+  discount: centsSchema.nullable(),
+  /** The retailer's wording for a deal with no single amount, such as a range. */
+  dealText: z.string().nullable(),
+  /** Units per member. */
+  limit: z.int().positive().nullable(),
+  validFrom: localDateSchema,
+  validTo: localDateSchema,
+  region: z.string().nullable(),
+});
+export type Offer = z.infer<typeof offerSchema>;
