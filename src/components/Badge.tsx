@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { radius, spacing } from '../libs/theme/layout';
+import { toneColors, type Tone } from '../libs/theme/tones';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  tone?: Tone;
+}
+
+export function Badge({ label, tone = 'accent' }: Props) {
+  const { colors } = useTheme();
+  const { background, foreground } = toneColors[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
+      <Text variant="label" color={foreground}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.pill,
+  },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet } from 'react-native';
+import { spacing } from '../libs/theme/layout';
+import { toneColors, type Tone } from '../libs/theme/tones';
+import { Button, type ButtonAction } from './Button';
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+  /** A link at the trailing edge. Use either this or `onPress`. */
+  action?: ButtonAction;
+  onPress?(): void;
+}
+
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'accent',
+  action,
+  onPress,
+}: Props) {
+  const { background, foreground } = toneColors[tone];
+  return (
+    <Card color={tone === 'neutral' ? 'card' : background} onPress={onPress}>
+      <Row gap="md">
+        <Icon name={icon} size={22} color={foreground} />
+        <Column fill>
+          <Text variant={message ? 'bodyStrong' : 'body'}>{title}</Text>
+          {message ? <Text variant="caption">{message}</Text> : null}
+        </Column>
+        {action && <Button variant="link" {...action} style={styles.action} />}
+        {onPress && (
+          <Icon name="chevron-forward" size={18} color="secondaryText" />
+        )}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { maxWidth: '45%', marginVertical: -spacing.sm },
+});

@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { radius, spacing } from '../libs/theme/layout';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  message: string;
+  /** Called for Android's back button. */
+  onDismiss(): void;
+  /** Buttons, the main one first. */
+  children: ReactNode;
+}
+
+/** A modal question, visible for as long as it is mounted. */
+export function Dialog({ title, message, onDismiss, children }: Props) {
+  const { colors } = useTheme();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <ScrollView
+        style={{ backgroundColor: colors.backdrop }}
+        contentContainerStyle={styles.backdrop}
+      >
+        <Column
+          gap="xl"
+          style={[styles.dialog, { backgroundColor: colors.elevated }]}
+        >
+          <Column gap="sm">
+            <Text role="heading" variant="title" align="center">
+              {title}
+            </Text>
+            <Text color="secondaryText" align="center">
+              {message}
+            </Text>
+          </Column>
+          <Column gap="sm">{children}</Column>
+        </Column>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xl,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    padding: spacing.xl,
+    borderRadius: radius.dialog,
+  },
+});

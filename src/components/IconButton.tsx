@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../libs/theme/colors';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  /** Read by screen readers. */
+  label: string;
+  onPress(): void;
+  color?: ColorName;
+  size?: number;
+}
+
+export function IconButton({ icon, label, onPress, color, size }: Props) {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={styles.button}
+    >
+      <Icon name={icon} color={color} size={size} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'center' },
+});

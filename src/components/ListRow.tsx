@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ColorName } from '../libs/theme/colors';
+import { sizes, spacing } from '../libs/theme/layout';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  color?: ColorName;
+  /** Short text before the chevron. */
+  value?: string;
+  /** Replaces the chevron, for a Toggle or a Spinner. */
+  trailing?: ReactNode;
+  onPress?(): void;
+}
+
+/** A plain row, as in Settings. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  color,
+  value,
+  trailing,
+  onPress,
+}: Props) {
+  const chevron = onPress && (
+    <Icon name="chevron-forward" size={18} color="secondaryText" />
+  );
+  const content = (
+    <Row gap="md" style={styles.row}>
+      {icon && <Icon name={icon} size={22} color={color} />}
+      <Column fill>
+        <Text variant="bodyStrong" color={color}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Column>
+      {value ? (
+        <Text
+          isNumeric
+          color="secondaryText"
+          align="right"
+          style={styles.value}
+        >
+          {value}
+        </Text>
+      ) : null}
+      {trailing || chevron}
+    </Row>
+  );
+  return onPress ? (
+    <Touchable onPress={() => onPress()}>{content}</Touchable>
+  ) : (
+    content
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: sizes.button, paddingVertical: spacing.sm + 2 },
+  value: { maxWidth: '45%' },
+});

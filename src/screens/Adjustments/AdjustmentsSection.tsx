@@ -1,0 +1,3 @@
+export function AdjustmentsSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MatchListSection() {
+  return null;
+}
