@@ -1,0 +1,24 @@
+import { AccountSection } from './AccountSection';
+import { CameraSection } from './CameraSection';
+import { CatalogSection } from './CatalogSection';
+import { NotificationsSection } from './NotificationsSection';
+import { SampleFilesSection } from './SampleFilesSection';
+import { StoreSection } from './StoreSection';
+import { SystemSection } from './SystemSection';
+import type { SectionProps } from './controls';
+
+export function Panel({ controls }: SectionProps) {
+  return (
+    <>
+      <h1>Developer panel</h1>
+      <p>Controls the fakes for the phone, the app store and the retailer.</p>
+      <SampleFilesSection controls={controls} />
+      <NotificationsSection controls={controls} />
+      <SystemSection controls={controls} />
+      <StoreSection controls={controls} />
+      <CatalogSection controls={controls} />
+      <AccountSection controls={controls} />
+      <CameraSection controls={controls} />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { SectionProps } from './controls';
+
+export function SampleFilesSection(_props: SectionProps) {
+  return null;
+}

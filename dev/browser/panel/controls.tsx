@@ -1,0 +1,48 @@
+import { lowerCase } from 'es-toolkit';
+import type { DevControls } from '../controls';
+
+export interface SectionProps {
+  controls: DevControls;
+}
+
+interface FieldProps<Value> {
+  label: string;
+  value: Value;
+  onChange(value: Value): void;
+}
+
+export function SelectField<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: FieldProps<Value> & { options: readonly Value[] }) {
+  return (
+    <label>
+      {label}
+      <select
+        value={value}
+        onChange={event => onChange(event.target.value as Value)}
+      >
+        {options.map(option => (
+          <option key={option} value={option}>
+            {lowerCase(option)}
+          </option>
+        ))}
+      </select>
+    </label>
+  );
+}
+
+export function CheckboxField({ label, value, onChange }: FieldProps<boolean>) {
+  return (
+    <label>
+      {label}
+      <input
+        type="checkbox"
+        checked={value}
+        onChange={event => onChange(event.target.checked)}
+      />
+    </label>
+  );
+}

@@ -1,0 +1,6 @@
+import { Router } from 'express';
+import type { Clock } from '../../src/types/device/system';
+
+export function createSamplesRouter(_clock: Clock) {
+  return Router();
+}
