@@ -18,10 +18,10 @@ function persistStore<State>(name: string, store: StoreApi<State>) {
 export type BrowserDevice = ReturnType<typeof createBrowserDevice>;
 
 export function createBrowserDevice(retailerOrigin: string) {
-  const fakes = createFakes(
-    createFakeClock(Date.now),
-    getRetailerBuildSettings(retailerOrigin),
-  );
+  const fakes = createFakes(createFakeClock(Date.now), {
+    ...getRetailerBuildSettings(retailerOrigin),
+    userAgent: null,
+  });
   persistStore('billing', fakes.billing.store);
   persistStore('camera', fakes.camera.store);
   persistStore('clock', fakes.clock.store);

@@ -21,6 +21,7 @@ import {
 
 const DEFAULT_BUILD_SETTINGS: BuildSettings = {
   appVersion: packageJson.version,
+  userAgent: `Haulbook/${packageJson.version}`,
   defaultCatalogUrl: null,
   retailer: null,
   termsUrl: 'https://example.com/terms',

@@ -1,15 +1,9 @@
-import type { OAuthSettings } from './signIn';
-
-export interface RetailerSettings {
-  oauth: OAuthSettings;
-  receiptsUrl: string;
-  /** The name of the header that carries the bearer token. */
-  authorizationHeader: string;
-  extraHeaders: Record<string, string>;
-}
+import type { RetailerSettings } from './retailerSettings';
 
 export interface BuildSettings {
   appVersion: string;
+  /** Null keeps the platform's own header, which a browser does not let us set. */
+  userAgent: string | null;
   defaultCatalogUrl: string | null;
   /** Null in a build without account sync. */
   retailer: RetailerSettings | null;
