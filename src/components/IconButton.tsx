@@ -10,14 +10,23 @@ interface Props {
   onPress(): void;
   color?: ColorName;
   size?: number;
+  isDisabled?: boolean;
 }
 
-export function IconButton({ icon, label, onPress, color, size }: Props) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  color,
+  size,
+  isDisabled = false,
+}: Props) {
   return (
     <Touchable
       aria-label={label}
+      disabled={isDisabled}
       onPress={() => onPress()}
-      style={styles.button}
+      style={[styles.button, isDisabled && styles.disabled]}
     >
       <Icon name={icon} color={color} size={size} />
     </Touchable>
@@ -26,4 +35,5 @@ export function IconButton({ icon, label, onPress, color, size }: Props) {
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center' },
+  disabled: { opacity: 0.25 },
 });

@@ -25,14 +25,6 @@ export function createPreview(startedAt: Timestamp): Preview {
   return { startedAt, endsAt, hasEnded: false };
 }
 
-export function countPreviewDaysLeft(
-  endsAt: Timestamp,
-  now: Timestamp,
-): number {
-  const dayCount = Math.ceil((endsAt - now) / millisecondsInDay);
-  return Math.min(PREVIEW_DAY_COUNT, Math.max(0, dayCount));
-}
-
 function isSubscriptionActive(
   { status, expiresAt, willRenew }: StoreSubscription,
   now: Timestamp,

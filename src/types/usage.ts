@@ -1,5 +1,4 @@
 export const usageCounterNames = [
-  'appOpens',
   'receiptsAdded',
   'searches',
   'catalogRefreshes',

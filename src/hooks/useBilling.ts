@@ -1,0 +1,23 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useDevice } from './useDevice';
+
+export function usePlan() {
+  const { billing } = useDevice();
+  // Not cached: the price shown must be the one that the store will charge.
+  return useQuery({
+    queryKey: ['plan'],
+    queryFn: () => billing.getPlan(),
+    gcTime: 0,
+  });
+}
+
+export type StoreAction = 'purchase' | 'restore';
+
+/** The entitlement service, not this mutation, applies the result. */
+export function useStoreAction() {
+  const { billing } = useDevice();
+  return useMutation({
+    mutationFn: async (action: StoreAction) =>
+      action === 'purchase' ? billing.purchase() : billing.restore(),
+  });
+}
