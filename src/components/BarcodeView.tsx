@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { useTheme } from '../hooks/useTheme';
+import { encodeBarcode } from '../libs/barcodes/encoding';
+import { layOutBars } from '../libs/barcodes/layout';
+import { radius, spacing } from '../libs/theme/layout';
+import type { Barcode } from '../types/barcode';
+import { Text } from './Text';
+
+interface Props {
+  barcode: Barcode;
+  barHeight?: number;
+}
+
+/** Black on white in both themes, as wide as its parent, with the value below. */
+export function BarcodeView({ barcode, barHeight = 150 }: Props) {
+  const { colors } = useTheme();
+  const [viewWidth, setViewWidth] = useState(0);
+  const modules = encodeBarcode(barcode) ?? '';
+  const path = layOutBars(modules, viewWidth, PixelRatio.get())
+    .map(({ x, width }) => `M${x} 0h${width}v${barHeight}H${x}z`)
+    .join('');
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Barcode ${barcode.value}`}
+      onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
+      style={[styles.panel, { backgroundColor: colors.white }]}
+    >
+      <Svg width="100%" height={barHeight}>
+        <Path d={path} fill={colors.black} />
+      </Svg>
+      <Text
+        isNumeric
+        variant="bodyStrong"
+        color="black"
+        align="center"
+        style={styles.value}
+      >
+        {barcode.value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    alignSelf: 'stretch',
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.md,
+    borderRadius: radius.card,
+  },
+  value: { paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,112 @@
+import type { Barcode, Symbology } from '../types/barcode';
+import type { ItemNumber } from '../types/primitives';
+import type { SavedProduct } from '../types/saved';
+import type { SqlExecutor } from '../types/sql';
+
+interface SavedProductRow extends Omit<SavedProduct, 'barcode' | 'alertsOn'> {
+  symbology: Symbology | null;
+  value: string | null;
+  alertsOn: number;
+}
+
+const COLUMNS = `item_number AS itemNumber, name, custom_name AS customName,
+  barcode_symbology AS symbology, barcode_value AS value,
+  alerts_on AS alertsOn, created_at AS createdAt`;
+
+function toSavedProduct({
+  symbology,
+  value,
+  alertsOn,
+  ...row
+}: SavedProductRow): SavedProduct {
+  return {
+    ...row,
+    barcode: symbology && value ? { symbology, value } : null,
+    alertsOn: alertsOn === 1,
+  };
+}
+
+/** Most recently saved first. */
+export async function selectSavedProducts(
+  sql: SqlExecutor,
+): Promise<SavedProduct[]> {
+  const rows = await sql.selectAll<SavedProductRow>(
+    `SELECT ${COLUMNS} FROM saved_products ORDER BY created_at DESC, item_number`,
+  );
+  return rows.map(toSavedProduct);
+}
+
+export async function selectSavedProduct(
+  sql: SqlExecutor,
+  itemNumber: ItemNumber,
+): Promise<SavedProduct | null> {
+  const row = await sql.selectOne<SavedProductRow>(
+    `SELECT ${COLUMNS} FROM saved_products WHERE item_number = ?`,
+    [itemNumber],
+  );
+  return row && toSavedProduct(row);
+}
+
+/** Leaves products that are already saved unchanged. Returns the number added. */
+export async function insertSavedProducts(
+  sql: SqlExecutor,
+  products: SavedProduct[],
+): Promise<number> {
+  const inserted = await sql.selectAll(
+    `INSERT OR IGNORE INTO saved_products (item_number, name, custom_name,
+       barcode_symbology, barcode_value, alerts_on, created_at)
+     SELECT value ->> 'itemNumber', value ->> 'name', value ->> 'customName',
+       value ->> '$.barcode.symbology', value ->> '$.barcode.value',
+       value ->> 'alertsOn', value ->> 'createdAt'
+     FROM json_each(?)
+     RETURNING item_number`,
+    [JSON.stringify(products)],
+  );
+  return inserted.length;
+}
+
+/** Returns the deleted product, or null if it was not saved. */
+export async function deleteSavedProduct(
+  sql: SqlExecutor,
+  itemNumber: ItemNumber,
+): Promise<SavedProduct | null> {
+  const row = await sql.selectOne<SavedProductRow>(
+    `DELETE FROM saved_products WHERE item_number = ? RETURNING ${COLUMNS}`,
+    [itemNumber],
+  );
+  return row && toSavedProduct(row);
+}
+
+export function updateCustomName(
+  sql: SqlExecutor,
+  itemNumber: ItemNumber,
+  customName: string | null,
+): Promise<void> {
+  return sql.execute(
+    'UPDATE saved_products SET custom_name = ? WHERE item_number = ?',
+    [customName, itemNumber],
+  );
+}
+
+export function updateBarcode(
+  sql: SqlExecutor,
+  itemNumber: ItemNumber,
+  barcode: Barcode | null,
+): Promise<void> {
+  return sql.execute(
+    `UPDATE saved_products SET barcode_symbology = ?, barcode_value = ?
+     WHERE item_number = ?`,
+    [barcode?.symbology ?? null, barcode?.value ?? null, itemNumber],
+  );
+}
+
+export function updateAlertsOn(
+  sql: SqlExecutor,
+  itemNumber: ItemNumber,
+  alertsOn: boolean,
+): Promise<void> {
+  return sql.execute(
+    'UPDATE saved_products SET alerts_on = ? WHERE item_number = ?',
+    [Number(alertsOn), itemNumber],
+  );
+}

@@ -1,0 +1,7 @@
+import type { Barcode } from '../../types/barcode';
+
+/** Receipts print Interleaved 2 of 5, which takes a leading zero for an odd digit count. */
+export function createReceiptBarcode(digits: string): Barcode {
+  const value = digits.length % 2 === 0 ? digits : `0${digits}`;
+  return { symbology: 'itf', value };
+}
