@@ -20,7 +20,10 @@ const DEV_REQUEST_TIMING: RequestTiming = {
 };
 
 /** The build settings that point the app at the fake retailer on `origin`. */
-export function getRetailerBuildSettings(origin: string) {
+export function getRetailerBuildSettings(
+  origin: string,
+  redirectUrl = PHONE_REDIRECT_URL,
+) {
   return {
     defaultCatalogUrl: `${origin}/catalog.json`,
     retailer: {
@@ -28,7 +31,7 @@ export function getRetailerBuildSettings(origin: string) {
         authorizationUrl: `${origin}${OAUTH_PATH}/auth`,
         tokenUrl: `${origin}${OAUTH_PATH}/token`,
         clientId: CLIENT_ID,
-        redirectUrl: PHONE_REDIRECT_URL,
+        redirectUrl,
         scopes: ['openid', 'offline_access'],
       },
       receiptsUrl: `${origin}${RECEIPTS_PATH}`,
