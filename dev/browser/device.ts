@@ -5,7 +5,7 @@ import { createFakeClock } from '../fakes/clock';
 import { getRetailerBuildSettings } from '../retailer/buildSettings';
 import { downloadSharedFiles, pickBrowserFiles } from './files';
 import { createBrowserPdfText } from './pdfText';
-import { createBrowserSignIn } from './signIn';
+import { BROWSER_REDIRECT_URL, createBrowserSignIn } from './signIn';
 import { browserSqlite } from './sqlite';
 
 /** Keeps a fake's state across reloads, as a phone keeps it across launches. */
@@ -19,7 +19,7 @@ export type BrowserDevice = ReturnType<typeof createBrowserDevice>;
 
 export function createBrowserDevice(retailerOrigin: string) {
   const fakes = createFakes(createFakeClock(Date.now), {
-    ...getRetailerBuildSettings(retailerOrigin),
+    ...getRetailerBuildSettings(retailerOrigin, BROWSER_REDIRECT_URL),
     userAgent: null,
   });
   persistStore('billing', fakes.billing.store);

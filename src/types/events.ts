@@ -6,6 +6,7 @@ export type Topic =
   | 'alertLog'
   | 'archive'
   | 'catalog'
+  | 'catalogRefresh'
   | 'date'
   | 'entitlement'
   | 'foreground'
