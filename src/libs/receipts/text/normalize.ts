@@ -1,0 +1,21 @@
+/** No receipt row is this long. The bound keeps parsing linear in the input. */
+const MAX_ROW_LENGTH = 200;
+
+const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
+const DASHES = /[\u2010-\u2015\u2212]/g;
+const CELL_SEPARATORS = /[\s|]+/g;
+const CURRENCY_CODE = /\bUSD? ?(?=\$)|\bUSD (?=-?\d)| USD$/gi;
+
+/** Splits `text` into non-empty rows with single spaces and ASCII hyphens. */
+export function splitIntoRows(text: string): string[] {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(DASHES, '-')
+    .split(LINE_BREAK)
+    .map(row =>
+      row.replace(CELL_SEPARATORS, ' ').trim().replace(CURRENCY_CODE, ''),
+    )
+    .filter(row => row !== '' && row.length <= MAX_ROW_LENGTH)
+    .map(row => row.normalize('NFKC'));
+}
