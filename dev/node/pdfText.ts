@@ -1,9 +1,13 @@
+import { toByteArray } from 'base64-js';
+import { extractPdfText } from '../../src/device/pdf/extractPdfText';
 import type { PdfText } from '../../src/types/device/pdfText';
 import type { EsmLoaders } from './esmLoaders';
 
-export function createNodePdfText(_loaders: EsmLoaders): PdfText {
+/** Runs the page's extraction function directly, without a page. */
+export function createNodePdfText({ loadPdfJs }: EsmLoaders): PdfText {
   return {
-    extractText: () => Promise.reject(new Error('Not implemented')),
+    extractText: async base64 =>
+      extractPdfText(await loadPdfJs(), toByteArray(base64)),
     WorkerHost: () => null,
   };
 }
