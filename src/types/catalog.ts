@@ -1,3 +1,4 @@
+import type { Listing, Offer } from './offer';
 import type { Timestamp } from './primitives';
 
 export type CatalogFailure =
@@ -10,6 +11,35 @@ export type CatalogFailure =
   | 'empty'
   | 'malformed'
   | 'interrupted';
+
+export type CatalogFormat = 'jsonList' | 'savingsPage';
+
+interface Failure {
+  status: 'failure';
+  failure: CatalogFailure;
+}
+
+interface Success {
+  status: 'success';
+  /** Rows or cards that failed validation. */
+  droppedCount: number;
+}
+
+export type ListingParseResult = Failure | (Success & { listings: Listing[] });
+
+export type CatalogResult =
+  | Failure
+  | (Success & { format: CatalogFormat; offers: Offer[] });
+
+/** The outcome of checking a catalog URL. */
+export type CatalogCheck =
+  | Failure
+  | { status: 'offline' | 'upToDate' }
+  | (Success & {
+      format: CatalogFormat;
+      offerCount: number;
+      validOfferCount: number;
+    });
 
 /** The most recent request for the catalog, successful or not. */
 export interface CatalogAttempt {
@@ -32,4 +62,7 @@ export interface CatalogStatus {
   validOfferCount: number;
   /** Why the most recent request failed, or null if it succeeded. */
   failure: CatalogFailure | null;
+  isRefreshing: boolean;
 }
+
+export type LoadedCatalogStatus = CatalogStatus & CatalogSummary;

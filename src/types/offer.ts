@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Category } from './category';
 import { centsSchema, itemNumberSchema, localDateSchema } from './primitives';
 
 export const channelSchema = z.enum(['warehouse', 'online', 'weekly']);
@@ -23,3 +24,19 @@ export const offerSchema = z.object({
   region: z.string().nullable(),
 });
 export type Offer = z.infer<typeof offerSchema>;
+
+/** One row or card of a catalog. Listings with the same id form one offer. */
+export type Listing = Omit<Offer, 'id'>;
+
+export interface OfferListEntry {
+  offer: Offer;
+  category: Category;
+  /** False wherever it would reveal a locked match. */
+  isPurchased: boolean;
+}
+
+export interface OfferList {
+  /** Limited to what the tier may see. */
+  entries: OfferListEntry[];
+  lockedCount: number;
+}
