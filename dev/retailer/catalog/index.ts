@@ -1,6 +1,81 @@
-import { Router } from 'express';
+import type { IncomingHttpHeaders } from 'node:http';
+import { noop } from 'es-toolkit';
+import { Router, type Response } from 'express';
+import { z } from 'zod';
+import { toLocalDate } from '../../../src/libs/dates';
+import { MAX_CATALOG_BYTES } from '../../../src/services/catalogClient';
 import type { Clock } from '../../../src/types/device/system';
+import { offerSchema, type Listing } from '../../../src/types/offer';
+import {
+  catalogBehaviors,
+  SAVINGS_PAGE_PATH,
+  type CatalogBehavior,
+} from './behaviors';
+import { createListings } from './listings';
+import {
+  createSavingsPageRows,
+  renderJsonList,
+  renderPayloadPage,
+} from './render';
 
-export function createFakeCatalog(_clock: Clock) {
-  return { router: Router() };
+const DELAY_MS = 3000;
+
+const configSchema = z.object({
+  behavior: z.enum(catalogBehaviors),
+  /** Null serves the default offers, dated from the clock. */
+  offers: z.array(offerSchema.omit({ id: true })).nullable(),
+});
+type Config = z.infer<typeof configSchema>;
+
+type Render = (listings: Listing[]) => string;
+
+/** Serves the catalog in both formats. `PUT /control/catalog` calls `configure`. */
+export function createFakeCatalog(clock: Clock) {
+  const config: Config = { behavior: 'normal', offers: null };
+  const requests: { url: string; headers: IncomingHttpHeaders }[] = [];
+  const router = Router();
+
+  function configure(changes: Partial<Config>) {
+    Object.assign(config, configSchema.partial().parse(changes));
+  }
+
+  function sendCatalog(response: Response, render: Render) {
+    const body = render(
+      config.offers ?? createListings(toLocalDate(clock.getTime())),
+    );
+    const handlers: Record<CatalogBehavior, () => void> = {
+      normal: () => response.send(body),
+      delayed: () => setTimeout(() => response.send(body), DELAY_MS).unref(),
+      timeout: noop,
+      droppedConnection: () => response.destroy(),
+      refused: () => response.status(403).type('html').send('<h1>Denied</h1>'),
+      serverError: () => response.sendStatus(503),
+      empty: () => response.send(render([])),
+      oversized: () => response.end(body.padEnd(MAX_CATALOG_BYTES + 1)),
+      malformed: () => response.send(body.slice(0, body.length / 2)),
+    };
+    handlers[config.behavior]();
+  }
+
+  function addRoute(path: string, contentType: string, render: Render) {
+    router.get(path, ({ originalUrl, headers }, response) => {
+      requests.push({ url: originalUrl, headers });
+      response.type(contentType).set('Cache-Control', 'no-store');
+      sendCatalog(response, render);
+    });
+  }
+
+  addRoute('/catalog.json', 'json', renderJsonList);
+  addRoute(SAVINGS_PAGE_PATH, 'html', listings =>
+    renderPayloadPage(createSavingsPageRows(listings)),
+  );
+  router.put('/control/catalog', (request, response) => {
+    configure(request.body);
+    response.sendStatus(204);
+  });
+  router.get('/control/catalog', (_request, response) => {
+    response.json({ behavior: config.behavior, requests });
+  });
+
+  return { router, requests, configure };
 }
