@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import type { IncomingHttpHeaders } from 'node:http';
 import { noop } from 'es-toolkit';
 import { Router, type Response } from 'express';
@@ -33,6 +34,7 @@ type Render = (listings: Listing[]) => string;
 export function createFakeCatalog(clock: Clock) {
   const config: Config = { behavior: 'normal', offers: null };
   const requests: { url: string; headers: IncomingHttpHeaders }[] = [];
+  const events = new EventEmitter();
   const router = Router();
 
   function configure(changes: Partial<Config>) {
@@ -60,6 +62,7 @@ export function createFakeCatalog(clock: Clock) {
   function addRoute(path: string, contentType: string, render: Render) {
     router.get(path, ({ originalUrl, headers }, response) => {
       requests.push({ url: originalUrl, headers });
+      events.emit('request');
       response.type(contentType).set('Cache-Control', 'no-store');
       sendCatalog(response, render);
     });
@@ -77,5 +80,10 @@ export function createFakeCatalog(clock: Clock) {
     response.json({ behavior: config.behavior, requests });
   });
 
-  return { router, requests, configure };
+  return {
+    router,
+    requests,
+    configure,
+    waitForRequest: () => once(events, 'request'),
+  };
 }
