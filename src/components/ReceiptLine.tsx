@@ -1,0 +1,56 @@
+import { categoryLabels } from '../libs/categories/labels';
+import { formatMoney } from '../libs/money';
+import { describeQuantity } from '../libs/receipts/captions';
+import { joinDetails } from '../libs/text';
+import type { Category } from '../types/category';
+import type { ParsedLine } from '../types/receipt';
+import { Icon } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+
+function CouponLine({ line }: { line: ParsedLine }) {
+  const isSaving = line.lineTotal <= 0;
+  const color = isSaving ? 'saving' : 'secondaryText';
+  return (
+    <Row gap="sm">
+      <Icon name="pricetag" size={14} color={color} />
+      <Column fill>
+        <Text variant="captionStrong" color={color}>
+          {isSaving ? 'Instant savings' : 'Savings reversed'}
+          <Text variant="caption"> · #{line.itemNumber}</Text>
+        </Text>
+      </Column>
+      <Text isNumeric variant="captionStrong" color={color}>
+        {formatMoney(line.lineTotal)}
+      </Text>
+    </Row>
+  );
+}
+
+interface Props {
+  line: ParsedLine;
+  category: Category;
+}
+
+export function ReceiptLine({ line, category }: Props) {
+  if (line.kind === 'coupon') {
+    return <CouponLine line={line} />;
+  }
+  return (
+    <Column>
+      <Row gap="md" align="flex-start">
+        <Column fill>
+          <Text variant="bodyStrong">{line.name || 'Unnamed item'}</Text>
+        </Column>
+        <Text isNumeric>{formatMoney(line.lineTotal)}</Text>
+      </Row>
+      <Text variant="caption">
+        {joinDetails(
+          `#${line.itemNumber}`,
+          line.kind === 'fee' ? 'Fee' : categoryLabels[category],
+          describeQuantity(line),
+        )}
+      </Text>
+    </Column>
+  );
+}

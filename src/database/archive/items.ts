@@ -1,0 +1,96 @@
+import type { AppendPlan } from '../../libs/archive/appendPlan';
+import {
+  aggregateRecord,
+  type ItemAggregate,
+  type ItemAggregates,
+} from '../../libs/archive/itemAggregates';
+import { summarizeItem } from '../../libs/archive/itemSummary';
+import type { ArchiveRecord } from '../../types/archive';
+import type { ItemNumber } from '../../types/primitives';
+import type { SqlExecutor } from '../../types/sql';
+import { insertRows, type ColumnMap } from './bulkInsert';
+import { selectJson, selectRecordsOfItems } from './records';
+
+const itemColumns: ColumnMap<{
+  aggregate: ItemAggregate;
+  summary: ReturnType<typeof summarizeItem>;
+}> = {
+  name: row => row.aggregate.name,
+  department: row => row.summary.department,
+  category: row => row.summary.category,
+  purchase_count: row => row.aggregate.purchaseCount,
+  first_purchase_date: row => row.aggregate.firstPurchaseDate,
+  last_purchase_date: row => row.aggregate.lastPurchase?.date,
+  last_purchase_time: row => row.aggregate.lastPurchase?.time,
+  last_receipt_id: row => row.aggregate.lastPurchase?.receiptId,
+  last_paid: row => row.summary.lastPaid,
+  is_returned: row => row.summary.isReturned,
+  is_matchable: row => row.summary.isMatchable,
+  is_weighed: row => row.summary.isWeighed,
+  is_fee: row => row.summary.isFee,
+  former_categories_json: row => row.summary.formerCategories,
+  aggregate_json: row => row.aggregate,
+};
+
+function upsertItems(transaction: SqlExecutor, aggregates: ItemAggregates) {
+  const assignments = Object.keys(itemColumns).map(
+    column => `${column} = excluded.${column}`,
+  );
+  return insertRows(
+    transaction,
+    'items',
+    Array.from(aggregates.values(), aggregate => ({
+      aggregate,
+      summary: summarizeItem(aggregate),
+    })),
+    { item_number: row => row.aggregate.itemNumber, ...itemColumns },
+    `ON CONFLICT (item_number) DO UPDATE SET ${assignments.join(', ')}`,
+  );
+}
+
+function listItemNumbers(records: ArchiveRecord[]): ItemNumber[] {
+  const lines = records.flatMap(record => record.lines);
+  return [...new Set(lines.map(line => line.itemNumber))];
+}
+
+async function addToItems(transaction: SqlExecutor, records: ArchiveRecord[]) {
+  const stored = await selectJson<ItemAggregate>(
+    transaction,
+    `SELECT aggregate_json AS json FROM items
+     WHERE item_number IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(listItemNumbers(records))],
+  );
+  const aggregates = new Map(stored.map(item => [item.itemNumber, item]));
+  records.forEach(record => aggregateRecord(aggregates, record));
+  await upsertItems(transaction, aggregates);
+}
+
+async function rebuildItems(
+  transaction: SqlExecutor,
+  itemNumbers: ItemNumber[],
+) {
+  const aggregates: ItemAggregates = new Map();
+  const records = await selectRecordsOfItems(transaction, itemNumbers);
+  records.forEach(record => aggregateRecord(aggregates, record));
+  await upsertItems(transaction, aggregates);
+}
+
+/**
+ * Call after the plan's rows are inserted. A new receipt is added to the stored
+ * aggregates; a new fact revises an earlier receipt, so its items are rebuilt.
+ */
+export async function updateItems(
+  transaction: SqlExecutor,
+  { newRecords, factBatches }: AppendPlan,
+): Promise<void> {
+  const newIds = new Set(newRecords.map(record => record.id));
+  const revisedRecords = factBatches
+    .map(batch => batch.record)
+    .filter(record => !newIds.has(record.id));
+  if (newRecords.length > 0) {
+    await addToItems(transaction, newRecords);
+  }
+  if (revisedRecords.length > 0) {
+    await rebuildItems(transaction, listItemNumbers(revisedRecords));
+  }
+}

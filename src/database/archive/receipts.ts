@@ -1,0 +1,93 @@
+import type { ReceiptSummary } from '../../types/archive';
+import type { Receipt } from '../../types/receipt';
+import type { SqlExecutor, SqlValue } from '../../types/sql';
+import { LINE_FIELDS, RECEIPT_FIELDS, selectJson } from './records';
+
+export const NEWEST_FIRST =
+  'ORDER BY purchase_date DESC, purchase_time DESC, total DESC, key';
+
+/** `clauses` follow `FROM resolved_receipts`: WHERE, ORDER BY and LIMIT. */
+export function selectReceipts(
+  sql: SqlExecutor,
+  clauses: string,
+  params: SqlValue[],
+): Promise<Receipt[]> {
+  return selectJson(
+    sql,
+    `SELECT json_object('id', id, 'kind', kind, ${RECEIPT_FIELDS},
+       'lines', (
+         SELECT json_group_array(json_object('id', id, 'receiptId', receipt_id,
+           'category', category, ${LINE_FIELDS}) ORDER BY position)
+         FROM resolved_lines WHERE receipt_id = resolved_receipts.id)) AS json
+     FROM resolved_receipts ${clauses}`,
+    params,
+  );
+}
+
+/** `clauses` follow `FROM resolved_receipts`: WHERE, ORDER BY and LIMIT. */
+export function selectReceiptSummaries(
+  sql: SqlExecutor,
+  clauses: string,
+  params: SqlValue[],
+): Promise<ReceiptSummary[]> {
+  return selectJson(
+    sql,
+    `SELECT json_object('id', id, 'kind', kind, 'total', total,
+       'warehouseId', warehouse_id, 'warehouseName', warehouse_name,
+       'purchaseDate', purchase_date, 'purchaseTime', purchase_time,
+       'itemCount', item_count, 'couponTotal', coupon_total, 'gallons', gallons,
+       'isPriceAdjustment', json(iif(is_price_adjustment, 'true', 'false')),
+       'hiddenFromTotals', json(iif(hidden_from_totals, 'true', 'false')),
+       'warningCount', json_array_length(warnings_json)) AS json
+     FROM resolved_receipts ${clauses}`,
+    params,
+  );
+}
+
+export async function selectReceipt(
+  sql: SqlExecutor,
+  receiptId: string,
+): Promise<Receipt | null> {
+  const [receipt] = await selectReceipts(sql, 'WHERE id = ?', [receiptId]);
+  return receipt ?? null;
+}
+
+export function selectAllReceipts(sql: SqlExecutor): Promise<Receipt[]> {
+  return selectReceipts(sql, NEWEST_FIRST, []);
+}
+
+export async function selectReceiptText(
+  sql: SqlExecutor,
+  receiptId: string,
+): Promise<string | null> {
+  const row = await sql.selectOne<{ text: string }>(
+    'SELECT text FROM receipt_texts WHERE receipt_id = ?',
+    [receiptId],
+  );
+  return row?.text ?? null;
+}
+
+export async function selectStoredBarcodes(
+  sql: SqlExecutor,
+  barcodes: string[],
+): Promise<string[]> {
+  const rows = await sql.selectAll<{ barcode: string }>(
+    `WITH requested AS (SELECT value FROM json_each(?))
+     SELECT barcode FROM receipts WHERE barcode IN requested AND barcode IS NOT NULL
+     UNION
+     SELECT value FROM receipt_facts WHERE field = 'barcode' AND value IN requested`,
+    [JSON.stringify(barcodes)],
+  );
+  return rows.map(row => row.barcode);
+}
+
+export function updateHiddenFromTotals(
+  sql: SqlExecutor,
+  receiptId: string,
+  isHidden: boolean,
+): Promise<void> {
+  return sql.execute(
+    'UPDATE receipts SET hidden_from_totals = ? WHERE id = ?',
+    [Number(isHidden), receiptId],
+  );
+}

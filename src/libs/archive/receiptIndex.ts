@@ -1,0 +1,44 @@
+import type { Facts } from '../../types/archive';
+import type { ParsedReceipt } from '../../types/receipt';
+import { isSameReceipt, type ReceiptIdentity } from '../receipts/key';
+import { resolveField } from './facts';
+
+type Indexable = Omit<ParsedReceipt, 'sourceText'> & Facts;
+
+function resolveIdentity(receipt: Indexable): ReceiptIdentity {
+  return {
+    ...receipt,
+    purchaseTime: resolveField(receipt, 'purchaseTime'),
+    transactionNumber: resolveField(receipt, 'transactionNumber'),
+  };
+}
+
+/** Finds duplicates among receipts in memory. Only receipts of one date and total are compared. */
+export function createReceiptIndex<Entry extends Indexable>(entries: Entry[]) {
+  const buckets = new Map<string, Entry[]>();
+
+  function getBucket({ purchaseDate, total }: Indexable): Entry[] {
+    const bucketKey = `${purchaseDate}|${total}`;
+    const bucket = buckets.get(bucketKey) ?? [];
+    buckets.set(bucketKey, bucket);
+    return bucket;
+  }
+
+  function addEntry(entry: Entry): void {
+    getBucket(entry).push(entry);
+  }
+
+  /** Prefers an entry with a transaction number, the stronger evidence. */
+  function findDuplicate(receipt: Indexable): Entry | undefined {
+    const matches = getBucket(receipt).filter(entry =>
+      isSameReceipt(resolveIdentity(entry), resolveIdentity(receipt)),
+    );
+    return (
+      matches.find(entry => resolveField(entry, 'transactionNumber')) ??
+      matches[0]
+    );
+  }
+
+  entries.forEach(addEntry);
+  return { addEntry, findDuplicate };
+}
