@@ -1,0 +1,39 @@
+import type { CategoryData } from '../types';
+
+export const electronics: CategoryData = {
+  products: `
+electronics: camera, computer, drone, game console, headphones, phone, printer,
+  projector, smartwatch, speaker, tablet, television
+television: oled, qled, smart tv
+computer: chromebook, desktop, laptop
+headphones: earbuds, headset
+speaker: soundbar, subwoofer
+camera: dash cam, doorbell, security camera, webcam
+networking: mesh wifi, modem, router
+printer ink: ink, ink cartridge, toner
+charger: charging cable, power bank, power station
+appliance: chest freezer, cooktop, dishwasher, dryer, refrigerator,
+  washing machine
+cable, fitness tracker, flash drive, game controller, hard drive, keyboard,
+  memory card, monitor, mouse, ssd, thermostat, tv mount, video game
+`,
+  brands: `
+camera: arlo, blink, canon, gopro, instax, lorex, nikon
+computer: acer, asus, dell, hp, imac, lenovo, msi
+game console: nintendo, playstation, ps5, xbox
+headphones: airpods, beats, bose, jabra, shokz
+laptop: macbook
+phone: iphone, motorola, pixel
+printer: brother, epson
+router: eero, netgear, tp link
+smartwatch: apple watch, fitbit, garmin
+speaker: jbl, sonos
+tablet: ipad, kindle
+television: hisense, roku, tcl, vizio
+airtag, anker, belkin, galaxy, logitech, microsoft, panasonic, samsung, sandisk,
+  seagate, sony, whirlpool
+`,
+  hints: `
+bluetooth, digital, gaming, gb, hdmi, uhd, usb, wifi, wireless
+`,
+};

@@ -1,0 +1,110 @@
+/** `term: other names of the same thing` */
+export const synonyms = `
+alcohol: booze
+allergy medicine: allergy pill, allergy relief
+almond milk: almond beverage
+aluminum foil: tin foil
+baby formula: infant formula
+barbecue sauce: bbq sauce
+bell pepper: capsicum
+bike: bicycle
+body wash: shower gel
+bratwurst: brat
+broth: stock
+brussels sprout: brussels
+bug spray: insect repellent, mosquito repellent
+burger: hamburger
+candy: confection
+cantaloupe: muskmelon
+cat litter: kitty litter
+chickpea: garbanzo
+cilantro: coriander
+clothing: apparel, clothes
+coca cola: coke
+coffee maker: coffee machine
+coffee pod: k cup, kcup, coffee capsule
+cold medicine: flu medicine, cough medicine, cough syrup
+contact solution: lens solution, multipurpose solution
+copy paper: printer paper
+deli meat: cold cuts, lunch meat, sandwich meat
+deodorant: antiperspirant
+diaper: nappy
+dish soap: dish detergent, dish liquid, dishwashing liquid
+dishwasher detergent: dishwasher soap
+disinfecting wipe: cleaning wipe, disinfectant wipe, sanitizing wipe
+donut: doughnut
+dressing: salad dressing
+drink: beverage
+eggplant: aubergine
+eyeglasses: spectacles
+fabric softener: fabric conditioner
+fillet: filet
+flatware: silverware
+floss: dental floss
+fries: french fries
+game console: gaming console
+gas: fuel, gasoline, petrol
+gift wrap: wrapping paper
+gray: grey
+green bean: french bean, haricot vert, string bean
+green onion: scallion, spring onion
+ground beef: hamburger meat, minced beef
+gum: chewing gum
+hand sanitizer: sanitizer
+headphones: earphones
+heavy cream: whipping cream, heavy whipping
+hot chocolate: hot cocoa
+hot dog: frank, frankfurter, wiener
+jacket: coat
+jam: jelly
+kabob: kebab
+ketchup: catsup
+kid: child, children
+kirkland signature: kirkland
+ladies: women
+laundry detergent: laundry soap, washing powder
+lotion: moisturizer
+luggage: suitcase
+mac and cheese: macaroni and cheese
+makeup: cosmetics
+mandarin: clementine, tangerine
+mayonnaise: mayo
+medicine: medication, meds, drug
+pain reliever: painkiller, pain relief, pain medicine, headache medicine
+pajamas: pyjamas, sleepwear
+pants: slacks, trousers
+pasta sauce: spaghetti sauce
+perfume: cologne, fragrance
+phone: cell phone, smartphone
+plant milk: nondairy milk, dairy free milk
+plastic wrap: cling film, cling wrap, saran wrap
+prepared meal: ready meal
+reading glasses: readers
+refrigerator: fridge
+rotisserie chicken: roast chicken
+salami: salame
+shoe: footwear
+shrimp: prawn
+slow cooker: crock pot
+sneaker: running shoe, tennis shoe, athletic shoe
+soda: soft drink, soda pop
+sofa: couch
+sparkling water: carbonated water, fizzy water, seltzer, soda water
+spice: seasoning
+storage bag: plastic bag, zip bag, zipper bag, ziploc bag, ziplock bag, baggie
+sunscreen: sunblock, suntan lotion, spf
+sweet potato: yam
+swimsuit: bathing suit, swimwear
+t shirt: tee, tshirt
+television: tv
+toilet paper: bath tissue, bathroom tissue, toilet roll, toilet tissue
+trash bag: bin liner, garbage bag
+trash can: garbage can, wastebasket
+vacuum: vacuum cleaner
+vegetable: veggie
+washing machine: washer
+water: h2o
+whiskey: whisky
+yogurt: yoghurt
+zucchini: courgette
+`;

@@ -1,0 +1,101 @@
+import { memoize, uniqBy } from 'es-toolkit';
+import { appendValue } from '../multimap';
+import {
+  getSkeleton,
+  MAX_ABBREVIATION_SCORE,
+  scoreAbbreviation,
+} from './abbreviation';
+import { stemWord } from './tokens';
+import type { Expansion, Phrase, Word } from './types';
+import { getGlossary } from '.';
+
+const MIN_FRAGMENT_LENGTH = 3;
+const MIN_CONFIDENCE = 0.55;
+const MAX_EXPANSION_COUNT = 6;
+const LISTED_CONFIDENCE = 0.96;
+/** Applied to every expansion after the best one. */
+const ALTERNATIVE_FACTOR = 0.85;
+
+/** Every prefix of the skeleton, and the skeleton without one inner consonant. */
+function listSkeletonKeys(word: Word): Set<string> {
+  const skeleton = getSkeleton(word.spelling);
+  const keys = new Set([skeleton]);
+  for (let index = 1; index < skeleton.length; index += 1) {
+    keys.add(skeleton.slice(0, index));
+    keys.add(skeleton.slice(0, index) + skeleton.slice(index + 1));
+  }
+  return keys;
+}
+
+/** Built per initial on first use, which spreads the cost over many names. */
+const getWordsBySkeleton = memoize((initial: string) => {
+  const wordsBySkeleton = new Map<string, Word[]>();
+  for (const word of getGlossary().wordsByInitial.get(initial) ?? []) {
+    listSkeletonKeys(word).forEach(key =>
+      appendValue(wordsBySkeleton, key, word),
+    );
+  }
+  return wordsBySkeleton;
+});
+
+export function convertWordToPhrase(word: Word): Phrase {
+  return { words: [word], key: word.stem };
+}
+
+/** From -0.04 for a word that only brands use to +0.08 for the most common words. */
+function getFrequencyBonus(word: Word): number {
+  return Math.min(0.08, 0.04 * (Math.log2(word.useCount + 1) - 1));
+}
+
+function inferExpansions(fragment: string): Expansion[] {
+  if (fragment.length < MIN_FRAGMENT_LENGTH) {
+    return [];
+  }
+  const words = getWordsBySkeleton(fragment.charAt(0));
+  const expansions: Expansion[] = [];
+  for (const word of words.get(getSkeleton(fragment)) ?? []) {
+    const score = scoreAbbreviation(fragment, word.spelling);
+    const confidence =
+      score &&
+      Math.min(score + getFrequencyBonus(word), MAX_ABBREVIATION_SCORE);
+    if (confidence >= MIN_CONFIDENCE) {
+      expansions.push({ phrase: convertWordToPhrase(word), confidence });
+    }
+  }
+  return expansions;
+}
+
+function getListedExpansions(fragment: string): Expansion[] {
+  const phrases = getGlossary().expansionsByAbbreviation.get(fragment) ?? [];
+  return phrases.map(phrase => ({ phrase, confidence: LISTED_CONFIDENCE }));
+}
+
+function listCandidates(fragment: string): Expansion[] {
+  const word = getGlossary().wordsByStem.get(stemWord(fragment));
+  const listed = getListedExpansions(fragment);
+  if (word) {
+    return [{ phrase: convertWordToPhrase(word), confidence: 1 }, ...listed];
+  }
+  if (listed.length > 0) {
+    return listed;
+  }
+  const singular = fragment.endsWith('s') ? fragment.slice(0, -1) : '';
+  return [
+    ...inferExpansions(fragment),
+    ...getListedExpansions(singular),
+    ...inferExpansions(singular),
+  ];
+}
+
+/** What the lowercase `fragment` may stand for, best first, without context. */
+export const expandFragment = memoize((fragment: string): Expansion[] => {
+  const candidates = listCandidates(fragment).sort(
+    (first, second) => second.confidence - first.confidence,
+  );
+  return uniqBy(candidates, ({ phrase }) => phrase.key)
+    .slice(0, MAX_EXPANSION_COUNT)
+    .map(({ phrase, confidence }, index) => ({
+      phrase,
+      confidence: index === 0 ? confidence : confidence * ALTERNATIVE_FACTOR,
+    }));
+});

@@ -1,0 +1,55 @@
+import { once } from 'es-toolkit';
+import { categorySchema } from '../../types/category';
+import { yieldToEventLoop } from '../scheduling';
+import { createGlossaryCompiler } from './compiler';
+import { dataByCategory } from './data';
+import { abbreviations } from './data/abbreviations';
+import { descriptors, flavors, storeBrands } from './data/descriptors';
+import { synonyms } from './data/synonyms';
+import type { Glossary, Term } from './types';
+
+/** The data files are string constants, so nothing is parsed until first use. */
+const getCompilation = once(() => {
+  const compiler = createGlossaryCompiler();
+  const pendingSteps = [
+    ...categorySchema.options.map(category => () => {
+      const { products, brands, hints } = dataByCategory[category];
+      compiler.addTerms(products, 'product', category);
+      compiler.addTerms(brands, 'brand', category);
+      compiler.addTerms(hints, 'hint', category);
+    }),
+    () => compiler.addTerms(storeBrands, 'brand', null),
+    () => compiler.addTerms(descriptors, 'descriptor', null),
+    () => compiler.addFlavors(flavors),
+    () => compiler.addSynonyms(synonyms),
+    () => compiler.addAbbreviations(abbreviations),
+  ];
+  return { glossary: compiler.glossary, pendingSteps };
+});
+
+export function getGlossary(): Glossary {
+  const { glossary, pendingSteps } = getCompilation();
+  while (pendingSteps.length > 0) {
+    pendingSteps.shift()?.();
+  }
+  return glossary;
+}
+
+/** Compiles one data file per task, so that a later `getGlossary` does not block. */
+export async function preloadGlossary(): Promise<void> {
+  const { pendingSteps } = getCompilation();
+  while (pendingSteps.length > 0) {
+    pendingSteps.shift()?.();
+    await yieldToEventLoop();
+  }
+}
+
+/** The parents of `term`, their parents and so on, nearest first. */
+export function listAncestors(term: Term): Term[] {
+  const ancestors = new Set(term.parents);
+  // Set iteration also visits the values added during it.
+  ancestors.forEach(ancestor =>
+    ancestor.parents.forEach(parent => ancestors.add(parent)),
+  );
+  return Array.from(ancestors);
+}

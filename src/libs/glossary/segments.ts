@@ -1,0 +1,86 @@
+import { memoize } from 'es-toolkit';
+import { expandFragment } from './expansions';
+import { isNumeric, tokenizeText } from './tokens';
+import type { Segment } from './types';
+
+type Part = Pick<Segment, 'text' | 'expansions'>;
+
+interface Split {
+  parts: Part[];
+  cost: number;
+}
+
+const MAX_SPLIT_LENGTH = 24;
+const PART_COST = 0.9;
+const UNKNOWN_LETTER_COST = 0.55;
+const UNKNOWN_REMAINDER_COST = 0.3;
+/** By part length: short words also occur inside longer ones by chance. */
+const SHORT_PART_FACTORS = [0, 0, 0.7, 0.85];
+/** Applied to the known parts of a word that also has an unknown part. */
+const PARTIAL_SPLIT_FACTOR = 0.75;
+
+function getUnknownCost(text: string): number {
+  return PART_COST + UNKNOWN_LETTER_COST * text.length;
+}
+
+function getPartCost({ text, expansions }: Part, isWholeWord: boolean): number {
+  const confidence = expansions[0]?.confidence;
+  if (confidence === undefined) {
+    return getUnknownCost(text) + (isWholeWord ? 0 : UNKNOWN_REMAINDER_COST);
+  }
+  const factor = isWholeWord ? 1 : SHORT_PART_FACTORS[text.length] ?? 1;
+  return PART_COST + (1 - confidence * factor) * text.length;
+}
+
+/** Finds the cheapest split of `word` by dynamic programming over its prefixes. */
+function findCheapestSplit(word: string): Part[] {
+  const splitsByLength: Split[] = [{ parts: [], cost: 0 }];
+  for (let end = 1; end <= word.length; end += 1) {
+    let best: Split = { parts: [], cost: Infinity };
+    splitsByLength.forEach((prefix, start) => {
+      const text = word.slice(start, end);
+      const part = { text, expansions: expandFragment(text) };
+      const cost = prefix.cost + getPartCost(part, text === word);
+      if (cost < best.cost) {
+        best = { parts: [...prefix.parts, part], cost };
+      }
+    });
+    splitsByLength.push(best);
+  }
+  return splitsByLength[word.length]?.parts ?? [];
+}
+
+/** "ksorgwhlemlk" → ks, org, whle, mlk */
+const splitWord = memoize((word: string): Part[] => {
+  if (isNumeric(word) || word.length > MAX_SPLIT_LENGTH) {
+    return [{ text: word, expansions: [] }];
+  }
+  const wholeWord = { text: word, expansions: expandFragment(word) };
+  if (getPartCost(wholeWord, true) <= 2 * PART_COST) {
+    return [wholeWord];
+  }
+  const parts = findCheapestSplit(word);
+  const hasUnknownPart = parts.some(
+    part => part.expansions.length === 0 && part.text.length > 2,
+  );
+  const factor = hasUnknownPart ? PARTIAL_SPLIT_FACTOR : 1;
+  return parts.map(({ text, expansions }) => ({
+    text,
+    expansions: expansions.map(({ phrase, confidence }) => ({
+      phrase,
+      confidence: confidence * factor,
+    })),
+  }));
+});
+
+export function segmentName(name: string): Segment[] {
+  return tokenizeText(name).flatMap(token => {
+    let end = token.start;
+    return splitWord(token.text).map(({ text, expansions }, index, parts) => {
+      const start = end;
+      // `token.end` also covers any punctuation that `token.text` omits.
+      end = index === parts.length - 1 ? token.end : start + text.length;
+      return { text, expansions, start, end };
+    });
+  });
+}

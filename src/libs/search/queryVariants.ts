@@ -1,0 +1,69 @@
+import { uniqBy } from 'es-toolkit';
+import { analyzeName } from '../glossary/analyzer';
+import { stemWord, tokenizeText } from '../glossary/tokens';
+import type { Vocabulary } from './vocabulary';
+
+const MIN_EXPANSION_CONFIDENCE = 0.85;
+
+/** "tp" → toilet, paper; "papertowels" → paper, towel */
+function expandWords(words: string[]): string[] {
+  return words.flatMap(word => {
+    const expansions = analyzeName(word).segments.map(
+      segment => segment.expansions[0],
+    );
+    const confidentWords = expansions.map(expansion =>
+      expansion && expansion.confidence >= MIN_EXPANSION_CONFIDENCE
+        ? expansion.phrase.words.map(({ spelling }) => spelling)
+        : [],
+    );
+    return confidentWords.every(spellings => spellings.length > 0)
+      ? confidentWords.flat()
+      : word;
+  });
+}
+
+/** blue, berries → "blueberries" */
+function joinCompounds(words: string[], vocabulary: Vocabulary): string[] {
+  const joinedWords: string[] = [];
+  for (const word of words) {
+    const previous = joinedWords.at(-1);
+    if (previous && vocabulary.hasStem(stemWord(previous + word))) {
+      joinedWords.splice(-1, 1, previous + word);
+    } else {
+      joinedWords.push(word);
+    }
+  }
+  return joinedWords;
+}
+
+/** The distinct ways to read the query `words`, starting with `words` as typed. */
+export function listQueryVariants(
+  words: string[],
+  vocabulary: Vocabulary,
+): string[][] {
+  return uniqBy(
+    [words, expandWords(words), joinCompounds(words, vocabulary)],
+    variant => variant.map(stemWord).join(' '),
+  );
+}
+
+/** "large organic eggs" → "eggs". Keeps `words` whole if they name no product. */
+export function removeDescriptors(words: string[]): string[] {
+  const query = words.join(' ');
+  const { matches, head } = analyzeName(query);
+  if (!head || head.term.role === 'hint') {
+    return words;
+  }
+  const optionalMatches = matches.filter(
+    ({ term, confidence }) =>
+      confidence === 1 && (term.category === null || term.role === 'hint'),
+  );
+  return tokenizeText(query)
+    .filter(
+      token =>
+        !optionalMatches.some(
+          ({ start, end }) => start <= token.start && token.end <= end,
+        ),
+    )
+    .map(token => token.text);
+}
