@@ -5,7 +5,6 @@ import { segmentName } from './segments';
 import type {
   Expansion,
   NameAnalysis,
-  Segment,
   TermMatch,
   TextRange,
 } from './types';
