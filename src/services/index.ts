@@ -40,8 +40,8 @@ export function createServices(device: Device, database: Database) {
   const archive = createArchiveService(core);
   const backup = createBackupService({ ...core, archive });
   const catalog = createCatalogService(core);
-  const matches = createMatchesService({ ...core, catalog });
-  const offers = createOffersService({ ...core, catalog, matches });
+  const matches = createMatchesService(core);
+  const offers = createOffersService({ ...core, matches });
   const account = createAccountService(core);
 
   return {

@@ -12,14 +12,19 @@ export interface SpendSummary {
   /** Sales less returns. */
   total: Cents;
   receiptCount: number;
+  returnCount: number;
   /** A positive amount, already subtracted from `total`. */
   returnedTotal: Cents;
 }
 
-export interface MonthTotal {
+export interface MonthTotal extends SpendSummary {
   month: LocalMonth;
+}
+
+/** Fee lines form a group of their own. */
+export interface LineGroupTotal {
+  category: Category | 'fee';
   total: Cents;
-  receiptCount: number;
 }
 
 export interface CategoryTotal {

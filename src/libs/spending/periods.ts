@@ -20,7 +20,7 @@ export const periodPhrases: Record<Period, string> = {
   all: 'on all receipts',
 };
 
-export const UNBOUNDED_RANGE: DateRange = {
+const UNBOUNDED_RANGE: DateRange = {
   start: '0001-01-01',
   end: '9998-12-31',
 };

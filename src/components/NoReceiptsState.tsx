@@ -1,0 +1,26 @@
+import { useAppNavigation } from '../hooks/useAppNavigation';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import type { IconName } from './Icon';
+
+interface Props {
+  icon: IconName;
+  message: string;
+}
+
+export function NoReceiptsState({ icon, message }: Props) {
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState icon={icon} title="No receipts yet" message={message}>
+      <Button
+        label="Import receipt"
+        onPress={() => navigation.navigate('Import')}
+      />
+      <Button
+        variant="outlined"
+        label="Connect account"
+        onPress={() => navigation.navigate('Account')}
+      />
+    </EmptyState>
+  );
+}
