@@ -13,6 +13,9 @@ export type SyncFailure =
   /** HTTP 5xx, a timeout or a dropped connection. */
   | 'unavailable'
   | 'redirected'
+  /** Any other HTTP 4xx. */
+  | 'badRequest'
+  /** HTTP 2xx with GraphQL errors or a body of the wrong shape. */
   | 'invalidResponse'
   | 'diskFull'
   /** The process ended during the run. */

@@ -26,7 +26,7 @@ export function getListStartDate(
 }
 
 /**
- * The checkpoint after a completed run, or null if no listing has a date. It
+ * The checkpoint after a completed run, or null to keep the previous one. It
  * follows the retailer's dates, because a device clock that runs ahead would
  * skip receipts, and it never passes an unreadable receipt.
  */
@@ -35,7 +35,10 @@ export function getCheckpointDate(
   unreadableReceipts: ReceiptListing[],
 ): LocalDate | null {
   const newestDate = getSortedDates(listings).pop();
-  if (!newestDate) {
+  if (
+    !newestDate ||
+    unreadableReceipts.some(listing => !listing.purchaseDate)
+  ) {
     return null;
   }
   const overlapStartDate = addLocalDays(newestDate, -OVERLAP_DAY_COUNT);

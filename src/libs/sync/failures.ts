@@ -40,6 +40,6 @@ export function classifyHttpStatus(status: number | undefined): SyncFailure {
     case 429:
       return 'rateLimited';
     default:
-      return 'invalidResponse';
+      return 'badRequest';
   }
 }
