@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { spacing } from '../libs/theme/layout';
 
@@ -5,7 +6,7 @@ import { spacing } from '../libs/theme/layout';
 export function ScrollContent({
   contentContainerStyle,
   ...scrollProps
-}: ScrollViewProps) {
+}: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   return (
     <ScrollView
       // Lets a hardware keyboard scroll content that has no controls.
