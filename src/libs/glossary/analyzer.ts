@@ -2,12 +2,7 @@ import { convertWordToPhrase } from './expansions';
 import { selectHead } from './head';
 import { matchPhrases, type PhraseMatch } from './phrases';
 import { segmentName } from './segments';
-import type {
-  Expansion,
-  NameAnalysis,
-  TermMatch,
-  TextRange,
-} from './types';
+import type { Expansion, NameAnalysis, TermMatch, TextRange } from './types';
 import { getGlossary } from '.';
 
 /** The expansions that `phraseMatches` give the segment at `index`. */
