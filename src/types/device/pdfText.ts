@@ -9,13 +9,16 @@ export interface PdfTextItem {
   height: number;
 }
 
+export type PdfFailureReason =
+  | 'passwordProtected'
+  | 'corrupt'
+  | 'tooManyPages'
+  | 'timeout';
+
 export type PdfExtraction =
   /** One array per page, in content stream order. */
   | { status: 'ok'; pages: PdfTextItem[][] }
-  | {
-      status: 'failed';
-      reason: 'passwordProtected' | 'corrupt' | 'tooManyPages' | 'timeout';
-    };
+  | { status: 'failed'; reason: PdfFailureReason };
 
 export interface PdfText {
   extractText(base64: string): Promise<PdfExtraction>;

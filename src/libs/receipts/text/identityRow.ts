@@ -27,7 +27,7 @@ const REGISTER_ROW =
   /^whse ?:? ?(\d{1,5}) ?trm ?:? ?\d{1,4} ?trn ?:? ?(\d{1,6})(?: ?opt? ?:? ?\d{0,6})?$/i;
 const HEADING_ROW = /^([a-z][a-z\d .,'’&/()-]*?) ?# ?(0*\d{1,4})$/i;
 const NOT_A_WAREHOUSE =
-  /\b(?:receipts?|order|invoice|export|page|trip|item|lane|register|reg|check|ref)$/i;
+  /\b(?:receipts?|orders?|invoice|export)\b|^(?:page|part|item|lane|register|reg|check|ref)$|\btrip$/i;
 
 const WAREHOUSE_LABEL =
   /(?:^|[\d,;] )(?:warehouse|whse|store|club|location)(?: (?:number|no\.?|id|name))?(?: ?[:=,;-] ?| (?=.*\d))(.+)/i;
@@ -70,11 +70,17 @@ function parseFooterRow(text: string): Partial<Identity> | null {
   };
 }
 
+/** Whatever follows a name in free text may be an address or a person. */
+function sanitizeWarehouseName(text: string): string {
+  const name = text.replace(/(?:[,;]| - | \S+:).*/, '').trim();
+  return hasStreetAddress(name) || isPaymentOrPersonRow(name) ? '' : name;
+}
+
 function createWarehouseFields(number: string | undefined, name = '') {
   return number
     ? {
         warehouseId: normalizeNumber(number),
-        warehouseName: hasStreetAddress(name) ? '' : name.trim(),
+        warehouseName: sanitizeWarehouseName(name),
       }
     : null;
 }
@@ -90,7 +96,9 @@ function parseWarehouseValue(value: string): Partial<Identity> | null {
   if (numbered) {
     return createWarehouseFields(numbered[1], numbered[2]);
   }
-  return /\d/.test(value) ? null : { warehouseName: value };
+  return /\d/.test(value)
+    ? null
+    : { warehouseName: sanitizeWarehouseName(value) };
 }
 
 function parseLabeledRow(text: string): Partial<Identity> | null {

@@ -10,8 +10,8 @@ import { resolveTotals } from './totals';
 
 /** The item table runs from the first row with an amount to the total below it. */
 function splitAtTable(rows: Row[]) {
-  const startIndex = rows.findIndex(
-    row => row.type === 'item' || row.type === 'textWithAmount',
+  const startIndex = rows.findIndex(row =>
+    ['item', 'quantity', 'textWithAmount'].includes(row.type),
   );
   if (startIndex === -1) {
     return { tableRows: [], trailingRows: [] };

@@ -1,40 +1,65 @@
 import type { IdentityCells } from './identityRow';
 import { isTotalRow, type Row } from './rows';
 
+const IDENTIFYING_FIELDS = [
+  'warehouseId',
+  'purchaseDate',
+  'transactionNumber',
+  'barcode',
+] as const;
+
+/** What the rows of one receipt have shown so far. */
 interface Segment {
-  statedFields: Set<string>;
+  fields: IdentityCells['fields'];
+  hasConflictingField: boolean;
   hasFooter: boolean;
   hasItems: boolean;
-  hasTotals: boolean;
-  /** True once a total has followed the items. */
-  isClosed: boolean;
+  hasSubtotal: boolean;
+  hasTotal: boolean;
+  hasTotalBelowItems: boolean;
 }
 
-function listStatedFields({ fields }: IdentityCells): string[] {
-  return Object.entries(fields).flatMap(([name, value]) =>
-    value ? [name] : [],
-  );
+function recordRow(segment: Segment, row: Row): void {
+  if (row.type === 'identity') {
+    const { origin, fields } = row.cells;
+    for (const name of IDENTIFYING_FIELDS.filter(field => fields[field])) {
+      segment.fields[name] ??= fields[name];
+      segment.hasConflictingField ||=
+        segment.hasItems && segment.fields[name] !== fields[name];
+    }
+    segment.hasFooter ||= origin === 'footer';
+  }
+  segment.hasItems ||= row.type === 'item';
+  segment.hasSubtotal ||= isTotalRow(row, 'subtotal');
+  segment.hasTotal ||= isTotalRow(row, 'total');
+  segment.hasTotalBelowItems ||= segment.hasItems && isTotalRow(row, 'total');
 }
 
-/** Whether a row below the totals heads the next receipt or ends this one. */
-function isNextHeader(cells: IdentityCells, segment: Segment): boolean {
-  switch (cells.origin) {
+/** Whether a row below the items could head the next receipt rather than end this one. */
+function canBeNextHeader({ origin, fields }: IdentityCells, segment: Segment) {
+  switch (origin) {
     case 'heading':
       return true;
     case 'footer':
       return false;
     case 'barcode':
-      return segment.statedFields.has('barcode');
+      return Boolean(segment.fields.barcode);
     default:
       return (
         segment.hasFooter ||
-        listStatedFields(cells).some(name => segment.statedFields.has(name))
+        IDENTIFYING_FIELDS.some(name => fields[name] && segment.fields[name])
       );
   }
 }
 
-function isReceiptTotal(row: Row): boolean {
-  return isTotalRow(row, 'subtotal', 'total');
+/** Whether `row`, which follows a possible header, cannot belong to `segment`. */
+function isNextBody(row: Row, segment: Segment): boolean {
+  const { hasSubtotal, hasTotal, hasConflictingField } = segment;
+  return (
+    (row.type === 'item' && (hasSubtotal || hasTotal || hasConflictingField)) ||
+    (isTotalRow(row, 'subtotal') && hasSubtotal) ||
+    (isTotalRow(row, 'total') && hasTotal)
+  );
 }
 
 /** The index of the first row of the receipt after the one at `startIndex`. */
@@ -44,41 +69,47 @@ function findSegmentEnd(
   lastTotalIndex: number,
 ): number {
   const segment: Segment = {
-    statedFields: new Set(),
+    fields: {},
+    hasConflictingField: false,
     hasFooter: false,
     hasItems: false,
-    hasTotals: false,
-    isClosed: false,
+    hasSubtotal: false,
+    hasTotal: false,
+    hasTotalBelowItems: false,
   };
   let headerIndex: number | null = null;
 
-  for (let index = startIndex, row; (row = rows[index]); index += 1) {
-    if (row.type === 'identity') {
-      if (segment.hasTotals && isNextHeader(row.cells, segment)) {
-        headerIndex ??= index;
-      }
-      listStatedFields(row.cells).forEach(name =>
-        segment.statedFields.add(name),
-      );
-      segment.hasFooter ||= row.cells.origin === 'footer';
-    } else if (row.type === 'item' || isReceiptTotal(row)) {
-      if (headerIndex !== null) {
-        return headerIndex;
-      }
-      if (row.type === 'item' && segment.isClosed && index < lastTotalIndex) {
-        return rows[index - 1]?.type === 'quantity' ? index - 1 : index;
-      }
-      segment.hasItems ||= row.type === 'item';
-      segment.hasTotals ||= isReceiptTotal(row);
-      segment.isClosed ||= segment.hasItems && isTotalRow(row, 'total');
+  for (let index = startIndex; index < rows.length; index += 1) {
+    const row = rows[index] as Row;
+    const hasBody = segment.hasItems || segment.hasTotal;
+    if (
+      row.type === 'identity' &&
+      hasBody &&
+      canBeNextHeader(row.cells, segment)
+    ) {
+      headerIndex ??= index;
     }
+    if (headerIndex !== null && isNextBody(row, segment)) {
+      return headerIndex;
+    }
+    // A pasted table has no header.
+    if (
+      row.type === 'item' &&
+      segment.hasTotalBelowItems &&
+      index < lastTotalIndex
+    ) {
+      return rows[index - 1]?.type === 'quantity' ? index - 1 : index;
+    }
+    recordRow(segment, row);
   }
   return rows.length;
 }
 
 /** Splits the rows of a document into one segment per receipt. */
 export function splitIntoSegments(rows: Row[]): Row[][] {
-  const lastTotalIndex = rows.map(isReceiptTotal).lastIndexOf(true);
+  const lastTotalIndex = rows
+    .map(row => isTotalRow(row, 'subtotal', 'total'))
+    .lastIndexOf(true);
   const segments: Row[][] = [];
   let startIndex = 0;
   while (startIndex < rows.length) {

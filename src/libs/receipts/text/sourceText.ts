@@ -6,6 +6,17 @@ import {
 } from './personalDetails';
 import type { Row } from './rows';
 
+/** Part of an amount, or a leading number too long for a street address. */
+const ITEM_EVIDENCE = /\d[.,]\d(?!\d\d)|^(?:[a-z] )?\d{6,8}\b/i;
+
+function isItemFragment(text: string): boolean {
+  return (
+    ITEM_EVIDENCE.test(text) &&
+    !hasStreetAddress(text) &&
+    !isPaymentOrPersonRow(text)
+  );
+}
+
 /** A labeled row is free text, so only the values parsed from it are kept. */
 function formatLabeledFields(fields: Partial<Identity>): string[] {
   const warehouse = [
@@ -35,9 +46,7 @@ function getSafeText(row: Row, tableRows: Set<Row>): string[] {
     case 'itemLabel':
     case 'amount':
     case 'textWithAmount':
-      return tableRows.has(row) &&
-        !hasStreetAddress(row.text) &&
-        !isPaymentOrPersonRow(row.text)
+      return tableRows.has(row) && isItemFragment(row.text)
         ? [maskAccountNumbers(row.text)]
         : [];
     default:
