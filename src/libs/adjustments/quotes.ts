@@ -1,0 +1,125 @@
+import { sumBy } from 'es-toolkit';
+import type { AdjustmentMark, CheckReason } from '../../types/adjustment';
+import type { Offer } from '../../types/offer';
+import type { Cents } from '../../types/primitives';
+import type { Purchase, PurchasedItem } from '../../types/purchase';
+import { getDealPrice, isOnlineOnly } from '../offers/terms';
+import { countKeptUnits, getPaidAfterRefunds } from '../prices/purchases';
+import { MILLS_PER_CENT } from '../prices/series';
+import { inferQuantity } from '../receipts/quantities';
+
+interface Pairing {
+  item: PurchasedItem;
+  purchase: Purchase;
+  offer: Offer;
+}
+
+/** One purchase priced under one offer, before the window and the limit apply. */
+export interface Quote extends Pairing {
+  paid: Cents;
+  /** Null for weighed goods whose rate is unknown. */
+  now: Cents | null;
+  /** Units that got this offer, at the register or through a slip. */
+  discountedUnits: number;
+  /** Units kept that cost more than `now`. */
+  claimableUnits: number;
+  checkReasons: CheckReason[];
+  mark: AdjustmentMark | undefined;
+}
+
+/** An offer price for weighed goods is a rate; a discount applies to the package. */
+function getPackagePrice(
+  { unitPrice, rate }: Purchase,
+  offerPrice: Cents,
+): Cents | null {
+  return (
+    rate && Math.round((unitPrice * offerPrice * MILLS_PER_CENT) / rate.mills)
+  );
+}
+
+function listCheckReasons(
+  { item, purchase, offer }: Pairing,
+  paid: Cents,
+): CheckReason[] {
+  // One unit of a row with no coupon is owed the discount, whatever its quantity.
+  const isQuantityNeeded =
+    offer.offerPrice !== null || paid !== purchase.unitPrice;
+  const conditions: [CheckReason, boolean][] = [
+    ['onlineOnly', isOnlineOnly(offer)],
+    ['regional', offer.region !== null],
+    ['weighed', item.isWeighed],
+    ['subtotalMismatch', purchase.receipt.hasSubtotalMismatch],
+    ['unknownQuantity', !purchase.isQuantityKnown && isQuantityNeeded],
+  ];
+  return conditions.filter(([, isMet]) => isMet).map(([reason]) => reason);
+}
+
+function countUnits(
+  { purchase, offer }: Pairing,
+  paid: Cents,
+  now: Cents | null,
+): Pick<Quote, 'discountedUnits' | 'claimableUnits'> {
+  const { receipt, refunds, lineTotal, paidTotal, unitPrice } = purchase;
+  const keptUnits = countKeptUnits(purchase);
+  const hasSlip = refunds.some(refund => refund.date >= offer.validFrom);
+  const isDuringOffer = hasSlip || receipt.purchaseDate >= offer.validFrom;
+
+  if (now === null ? hasSlip : paid <= now) {
+    return {
+      discountedUnits: isDuringOffer ? keptUnits : 0,
+      claimableUnits: 0,
+    };
+  }
+  if (now === null || !isDuringOffer) {
+    return { discountedUnits: 0, claimableUnits: keptUnits };
+  }
+  // A reduction of exactly N times the offer's saving means that N units got it.
+  const reduction =
+    lineTotal - paidTotal + sumBy(refunds, refund => refund.amount);
+  const discountedUnits = Math.min(
+    keptUnits,
+    inferQuantity(reduction, unitPrice - now) ?? 0,
+  );
+  return { discountedUnits, claimableUnits: keptUnits - discountedUnits };
+}
+
+/** `marks` are those of the purchase. Returns null if the offer states no usable amount. */
+export function createQuote(
+  pairing: Pairing,
+  marks: AdjustmentMark[],
+): Quote | null {
+  const { item, purchase, offer } = pairing;
+  const dealPrice = getDealPrice(offer, purchase.unitPrice);
+  if (dealPrice === null) {
+    return null;
+  }
+  const now =
+    item.isWeighed && offer.offerPrice !== null
+      ? getPackagePrice(purchase, offer.offerPrice)
+      : dealPrice;
+  // A minimum, since the slip of a received adjustment may be imported as well.
+  const paid = Math.min(
+    getPaidAfterRefunds(purchase),
+    ...marks
+      .filter(mark => mark.status === 'received' && mark.offerId !== offer.id)
+      .map(mark => mark.price ?? Infinity),
+  );
+  return {
+    ...pairing,
+    ...countUnits(pairing, paid, now),
+    paid,
+    now,
+    checkReasons: listCheckReasons(pairing, paid),
+    mark: marks.find(mark => mark.offerId === offer.id),
+  };
+}
+
+/** The units of the quote's purchase that count towards the offer's limit. */
+export function countUsedUnits({
+  purchase,
+  discountedUnits,
+  mark,
+}: Quote): number {
+  const receivedUnits = mark?.status === 'received' ? mark.units : 0;
+  return Math.min(countKeptUnits(purchase), discountedUnits + receivedUnits);
+}
