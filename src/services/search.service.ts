@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { compact, noop, partition, union } from 'es-toolkit';
+import { compact, difference, noop, partition, union } from 'es-toolkit';
 import { selectOffers } from '../database/offers';
 import {
   deleteRecentSearches,
@@ -19,9 +19,9 @@ import {
   parseNumberQuery,
 } from '../libs/search/numbers';
 import { mergeProducts, type ProductSources } from '../libs/search/products';
+import { countResults } from '../libs/search/sections';
 import { normalizeNumber } from '../libs/text';
 import type { EventBus } from '../types/events';
-import type { Offer } from '../types/offer';
 import type { ItemNumber } from '../types/primitives';
 import type { SearchProduct, SearchResults } from '../types/search';
 import type { Database } from '../types/sql';
@@ -40,10 +40,6 @@ interface Dependencies {
 }
 
 const MAX_RECENT_SEARCH_COUNT = 8;
-
-function getOfferNameKey(offer: Pick<Offer, 'itemNumber' | 'name'>): string {
-  return `${offer.itemNumber}:${offer.name}`;
-}
 
 export type SearchService = ReturnType<typeof createSearchService>;
 
@@ -78,12 +74,14 @@ export function createSearchService({
       allOffers,
       offer => visibleOfferIds?.has(offer.id) ?? true,
     );
-    const lockedNameKeys = new Set(lockedOffers.map(getOfferNameKey));
+    const lockedItemNumbers = new Set(
+      lockedOffers.map(offer => offer.itemNumber),
+    );
     return {
       purchases,
       offers: visibleOffers,
       offerNames: offerNames.filter(
-        offerName => !lockedNameKeys.has(getOfferNameKey(offerName)),
+        ({ itemNumber }) => !lockedItemNumbers.has(itemNumber),
       ),
       savedProducts,
     };
@@ -106,14 +104,16 @@ export function createSearchService({
   async function searchByNumber(query: string): Promise<SearchResults> {
     const digits = parseNumberQuery(query);
     const number = digits && normalizeNumber(digits);
+    const [exactProducts, prefixProducts] = partition(
+      number ? findByNumberPrefix(products, number) : [],
+      product => product.itemNumber === number,
+    );
+    const barcodeProducts = findByBarcode(products, digits ?? query);
     return {
       query,
-      products: union(
-        products.filter(product => number && product.itemNumber === number),
-        findByBarcode(products, digits ?? query),
-      ),
+      products: union(exactProducts, barcodeProducts),
       number,
-      prefixProducts: number ? findByNumberPrefix(products, number) : [],
+      prefixProducts: difference(prefixProducts, barcodeProducts),
       receipts: digits ? await selectReceiptsByBarcode(database, digits) : [],
       matchedKeys: new Set(),
       fallbackQuery: null,
@@ -124,12 +124,7 @@ export function createSearchService({
   async function searchAll(query: string): Promise<SearchResults> {
     await updateIndex();
     const results = await searchByNumber(query);
-    const hasResults = [
-      results.products,
-      results.prefixProducts,
-      results.receipts,
-    ].some(list => list.length > 0);
-    if (hasResults) {
+    if (countResults(results, 'all') > 0) {
       return results;
     }
     const { documents, ...details } = await indexMutex.runExclusive(() =>
@@ -140,7 +135,7 @@ export function createSearchService({
 
   async function searchProducts(query: string): Promise<SearchProduct[]> {
     const results = await searchAll(query);
-    return union(results.products, results.prefixProducts);
+    return [...results.products, ...results.prefixProducts];
   }
 
   /** Best first. */

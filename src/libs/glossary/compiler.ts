@@ -50,7 +50,7 @@ export function createGlossaryCompiler() {
 
   function createPhrase(text: string): Phrase {
     const words = tokenizeText(text).map(token => internWord(token.text));
-    return { words, key: words.map(word => word.stem).join(' ') };
+    return { text, words, key: words.map(word => word.stem).join(' ') };
   }
 
   function registerName(term: Term, name: Phrase): void {
@@ -123,5 +123,37 @@ export function createGlossaryCompiler() {
     }
   }
 
-  return { glossary, addTerms, addFlavors, addSynonyms, addAbbreviations };
+  function canBecomeHint({ stem, spelling }: Word): boolean {
+    return (
+      /^[a-z]{3}/.test(stem) &&
+      !glossary.termsByKey.has(stem) &&
+      !glossary.expansionsByAbbreviation.has(spelling)
+    );
+  }
+
+  /** A word found only in longer names of one category suggests it: "sauvignon", "tikka". */
+  function deriveHints(): void {
+    const categoriesByWord = new Map<Word, (Category | null)[]>();
+    for (const { names, category } of new Set(glossary.termsByKey.values())) {
+      for (const word of names.flatMap(name => name.words)) {
+        if (canBecomeHint(word)) {
+          appendValue(categoriesByWord, word, category);
+        }
+      }
+    }
+    categoriesByWord.forEach(([category, ...others], word) => {
+      if (category && others.every(other => other === category)) {
+        internTerm(word.spelling, 'hint', category);
+      }
+    });
+  }
+
+  return {
+    glossary,
+    addTerms,
+    addFlavors,
+    addSynonyms,
+    addAbbreviations,
+    deriveHints,
+  };
 }

@@ -13,6 +13,7 @@ const MIN_FRAGMENT_LENGTH = 3;
 const MIN_CONFIDENCE = 0.55;
 const MAX_EXPANSION_COUNT = 6;
 const LISTED_CONFIDENCE = 0.96;
+const UNIQUE_PREFIX_CONFIDENCE = 0.75;
 /** Applied to every expansion after the best one. */
 const ALTERNATIVE_FACTOR = 0.85;
 
@@ -39,7 +40,7 @@ const getWordsBySkeleton = memoize((initial: string) => {
 });
 
 export function convertWordToPhrase(word: Word): Phrase {
-  return { words: [word], key: word.stem };
+  return { text: word.spelling, words: [word], key: word.stem };
 }
 
 /** From -0.04 for a word that only brands use to +0.08 for the most common words. */
@@ -62,6 +63,10 @@ function inferExpansions(fragment: string): Expansion[] {
       expansions.push({ phrase: convertWordToPhrase(word), confidence });
     }
   }
+  const [first, second] = expansions;
+  if (first && !second && first.phrase.key.startsWith(fragment)) {
+    first.confidence = Math.max(first.confidence, UNIQUE_PREFIX_CONFIDENCE);
+  }
   return expansions;
 }
 
@@ -71,10 +76,14 @@ function getListedExpansions(fragment: string): Expansion[] {
 }
 
 function listCandidates(fragment: string): Expansion[] {
-  const word = getGlossary().wordsByStem.get(stemWord(fragment));
+  const { wordsByStem, termsByKey } = getGlossary();
+  const word = wordsByStem.get(stemWord(fragment));
   const listed = getListedExpansions(fragment);
   if (word) {
-    return [{ phrase: convertWordToPhrase(word), confidence: 1 }, ...listed];
+    // "straw" is a word only within longer names, so strawberry comes first.
+    const isAbbreviation = listed.length > 0 && !termsByKey.has(word.stem);
+    const confidence = isAbbreviation ? MAX_ABBREVIATION_SCORE : 1;
+    return [{ phrase: convertWordToPhrase(word), confidence }, ...listed];
   }
   if (listed.length > 0) {
     return listed;

@@ -2,44 +2,67 @@ import { maxBy } from 'es-toolkit';
 import type { Term, TermMatch } from './types';
 import { listAncestors } from '.';
 
-const ROLE_WEIGHTS = { product: 1, brand: 0.9, hint: 0.45, descriptor: 0 };
-const INGREDIENT_WEIGHT = 0.72;
+const ROLE_WEIGHTS = { product: 1, brand: 0.9, hint: 0.4, descriptor: 0 };
+const INGREDIENT_WEIGHT = 0.7;
 /** English puts the head noun last: "chicken broth" is broth. */
-const PRECEDING_FACTOR = 0.85;
+const PRECEDING_FACTOR = 0.8;
 const LATER_CLAUSE_FACTOR = 0.5;
 const SAME_CATEGORY_BONUS = 0.1;
+const MIN_HEAD_CONFIDENCE = 0.55;
+/** Less certain matches do not affect the choice among the others. */
+const MIN_CONTEXT_CONFIDENCE = 0.75;
 const CLAUSE_BOUNDARY = /[,(]|\b(with|for|in)\b|\bw\//i;
 
-function getTermWeight({ role, category, isFlavor }: Term): number {
-  const isIngredient =
-    isFlavor || category === 'produce' || category === 'meat';
-  return role === 'product' && isIngredient
-    ? INGREDIENT_WEIGHT
-    : ROLE_WEIGHTS[role];
+/** Whether `term` is a product that more often describes another: lemon, chicken, honey. */
+export function isIngredient({ role, category, isFlavor }: Term): boolean {
+  return (
+    role === 'product' &&
+    (isFlavor || category === 'produce' || category === 'meat')
+  );
+}
+
+/** Whether `term` reads as a modifier when `next` follows it. */
+function isModifier(term: Term, next: Term): boolean {
+  return (
+    next.role === 'product' &&
+    (isIngredient(term) ||
+      !isIngredient(next) ||
+      term.category === next.category)
+  );
 }
 
 function scoreCandidate(
   candidate: TermMatch,
-  candidates: TermMatch[],
+  context: TermMatch[],
   firstClauseEnd: number,
 ): number {
   const { term, confidence, start, end } = candidate;
-  const others = candidates.filter(other => other.start !== start);
-  const isBeforeProduct = others.some(
+  const others = context.filter(other => other.start !== start);
+  const siblings = others.filter(
+    other => other.term.category === term.category,
+  );
+  // "Kerrygold cheese" is cheese, whatever else the brand makes.
+  if (term.role === 'brand' && siblings.some(isProduct)) {
+    return 0;
+  }
+  const isPreceding = others.some(
     other =>
-      other.term.role === 'product' &&
       other.start >= end &&
-      other.start < firstClauseEnd,
+      other.start < firstClauseEnd &&
+      isModifier(term, other.term),
   );
-  const hasCategorySupport = others.some(
-    other => other.term.category === term.category && other.confidence > 0.8,
-  );
+  const weight = isIngredient(term)
+    ? INGREDIENT_WEIGHT
+    : ROLE_WEIGHTS[term.role];
   return (
-    (confidence * getTermWeight(term) +
-      (hasCategorySupport ? SAME_CATEGORY_BONUS : 0)) *
-    (isBeforeProduct ? PRECEDING_FACTOR : 1) *
+    (confidence * weight + (siblings.length > 0 ? SAME_CATEGORY_BONUS : 0)) *
+    (isPreceding ? PRECEDING_FACTOR : 1) *
     (start > firstClauseEnd ? LATER_CLAUSE_FACTOR : 1)
   );
+}
+
+function isProduct(match: TermMatch): boolean {
+  return match.term.role === 'product';
 }
 
 /** Whether `term` says more precisely what `head` says: "cheddar cheese", "Dawn soap". */
@@ -57,18 +80,23 @@ export function selectHead(
   name: string,
   matches: TermMatch[],
 ): TermMatch | null {
-  const candidates = matches.filter(match => match.term.category !== null);
+  const candidates = matches.filter(
+    ({ term, confidence }) =>
+      term.category !== null && confidence >= MIN_HEAD_CONFIDENCE,
+  );
+  const context = candidates.filter(
+    ({ confidence }) => confidence >= MIN_CONTEXT_CONFIDENCE,
+  );
   const boundaryIndex = name.search(CLAUSE_BOUNDARY);
   const firstClauseEnd = boundaryIndex < 0 ? name.length : boundaryIndex;
   const head = maxBy(candidates, candidate =>
-    scoreCandidate(candidate, candidates, firstClauseEnd),
+    scoreCandidate(candidate, context, firstClauseEnd),
   );
   if (!head) {
     return null;
   }
-  const refinement = candidates.find(
-    ({ term, confidence, start }) =>
-      start !== head.start && confidence > 0.8 && isRefinement(term, head),
+  const refinement = context.find(
+    ({ term, start }) => start !== head.start && isRefinement(term, head),
   );
   return refinement ?? head;
 }

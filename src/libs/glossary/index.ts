@@ -23,6 +23,7 @@ const getCompilation = once(() => {
     () => compiler.addFlavors(flavors),
     () => compiler.addSynonyms(synonyms),
     () => compiler.addAbbreviations(abbreviations),
+    compiler.deriveHints,
   ];
   return { glossary: compiler.glossary, pendingSteps };
 });

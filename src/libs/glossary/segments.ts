@@ -12,7 +12,7 @@ interface Split {
 
 const MAX_SPLIT_LENGTH = 24;
 const PART_COST = 0.9;
-const UNKNOWN_LETTER_COST = 0.55;
+const UNKNOWN_LETTER_COST = 0.5;
 const UNKNOWN_REMAINDER_COST = 0.3;
 /** By part length: short words also occur inside longer ones by chance. */
 const SHORT_PART_FACTORS = [0, 0, 0.7, 0.85];
@@ -61,7 +61,10 @@ const splitWord = memoize((word: string): Part[] => {
   }
   const parts = findCheapestSplit(word);
   const hasUnknownPart = parts.some(
-    part => part.expansions.length === 0 && part.text.length > 2,
+    ({ text, expansions }, index) =>
+      expansions.length === 0 &&
+      // A short last part is a word that the column width cut off.
+      (text.length > 2 || index < parts.length - 1),
   );
   const factor = hasUnknownPart ? PARTIAL_SPLIT_FACTOR : 1;
   return parts.map(({ text, expansions }) => ({

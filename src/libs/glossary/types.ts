@@ -19,6 +19,7 @@ export interface Word {
 }
 
 export interface Phrase {
+  text: string;
   words: Word[];
   /** The stems of `words`, joined by spaces. */
   key: string;

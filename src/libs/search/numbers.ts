@@ -25,16 +25,13 @@ export function findByBarcode(
   );
 }
 
-/** Products whose item number extends `number`: most bought first, then lowest. */
+/** Products whose item number starts with `number`: most bought first, then lowest. */
 export function findByNumberPrefix(
   products: SearchProduct[],
   number: string,
 ): SearchProduct[] {
   return sortBy(
-    products.filter(
-      ({ itemNumber }) =>
-        itemNumber !== number && itemNumber?.startsWith(number),
-    ),
+    products.filter(({ itemNumber }) => itemNumber?.startsWith(number)),
     [product => -product.purchaseCount, product => Number(product.itemNumber)],
   );
 }

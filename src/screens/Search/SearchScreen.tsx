@@ -1,6 +1,83 @@
-import { Header } from '../../components/Header';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import {
+  BarcodeScanner,
+  type CameraFailure,
+} from '../../components/BarcodeScanner';
+import { LoadingState } from '../../components/LoadingState';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { showToast } from '../../hooks/toastStore';
+import { useSearchResults } from '../../hooks/useSearch';
+import { ResultsView } from './ResultsView';
+import { SearchHeader } from './SearchHeader';
+import { SearchStart } from './SearchStart';
+
+const CAMERA_FAILURE_MESSAGES: Record<CameraFailure, string> = {
+  denied: "Camera access is off. Type the barcode's number instead.",
+  unavailable: "The camera isn't available. Type the barcode's number instead.",
+};
 
 export function SearchScreen() {
-  return <Screen header={<Header title="Search" />}>{null}</Screen>;
+  const [query, setQuery] = useState('');
+  const [isScanning, setIsScanning] = useState(false);
+  const resultsQuery = useSearchResults(query);
+
+  function changeQuery(text: string) {
+    setIsScanning(false);
+    setQuery(text);
+  }
+
+  function toggleScan() {
+    Keyboard.dismiss();
+    setIsScanning(!isScanning);
+  }
+
+  function reportCameraFailure(failure: CameraFailure) {
+    setIsScanning(false);
+    showToast(CAMERA_FAILURE_MESSAGES[failure]);
+  }
+
+  function renderBody() {
+    if (isScanning) {
+      return (
+        <BarcodeScanner
+          onScan={barcode => changeQuery(barcode.value)}
+          onUnavailable={reportCameraFailure}
+        />
+      );
+    }
+    if (query.trim() === '') {
+      return (
+        <SearchStart onSelectQuery={changeQuery} onStartScan={toggleScan} />
+      );
+    }
+    return (
+      <QueryView query={resultsQuery}>
+        {results =>
+          // The blank query's results remain until the first keystroke's arrive.
+          results.query === '' ? (
+            <LoadingState />
+          ) : (
+            <ResultsView results={results} />
+          )
+        }
+      </QueryView>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <SearchHeader
+          query={query}
+          isScanning={isScanning}
+          onChangeQuery={changeQuery}
+          onToggleScan={toggleScan}
+        />
+      }
+    >
+      {renderBody()}
+    </Screen>
+  );
 }

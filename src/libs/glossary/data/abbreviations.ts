@@ -12,7 +12,7 @@ american: amer
 antibiotic free: abf
 apple: apl, appl
 apple cider vinegar: acv
-assorted: ast, asst, asstd, astd
+assorted: asst, asstd, ast, astd
 atlantic: atl
 avocado: avo, avoc
 bacon: bcn
@@ -24,15 +24,15 @@ bath tissue: bath
 battery: bat, batt, btry
 bean: bn
 beef: bf
-berry: bry, brry
+berry: brry, bry
 beverage: bev
 black: bk, blk
 blend: bld, blnd
 blue: blu
-blueberry: blub, blueb, blubry
+blueberry: blub, blubry, blueb
 bone in: bi
-boneless: bnl, bnls, bls
-boneless skinless: bs, bnsk, blsl
+boneless: bls, bnl, bnls
+boneless skinless: blsl, bnsk, bs
 bottle: btl
 box: bx
 bread: brd
@@ -47,26 +47,27 @@ california: ca, cal, cali
 calvin klein: ck
 cauliflower: caul, cauli
 chardonnay: chard
-cheddar: chd, ched, chdr, chedd
-cheese: ch, chs, chse, chz, chez
-chicken: chk, chkn, chic, chick, chix, chx, ckn, chck, ck
+cheddar: chd, chdr, ched, chedd
+cheese: ch, chez, chs, chse, chz
+chicken: chck, chic, chick, chix, chk, chkn, chx, ck, ckn
 chip: chp
-chocolate: cho, choc, choco, chc
+chocolate: chc, cho, choc, choco
 choice: chc
+chop: chp
 christmas: xmas
 cinnamon: cin, cinn
 clean: cln
-coconut: coco, ccnt
-coffee: cof, coff, cfe
+coconut: ccnt, coco
+coffee: cfe, cof, coff
 conditioner: cond
 cooked: ckd
-cookie: cky, ckie
-count: ct, cnt
-cracker: crk, crkr, crckr
+cookie: ckie, cky
+count: cnt, ct
+cracker: crckr, crk, crkr
 cranberry: cran
 cream: cr, crm
 creamer: crmr
-cucumber: cuke, cuc
+cucumber: cuc, cuke
 dark: dk, drk
 deodorant: deo, deod
 detergent: det, deterg
@@ -81,25 +82,27 @@ extra virgin: ev, xv
 extra virgin olive oil: evoo
 fabric: fab
 fat free: ff
-fillet: flt, fil
+fillet: fil, flt
 flour: flr
 food: fd
 foster farms: ff
 free range: fr
+freezer: frz, frzr
 french: fr, frn, frnch
 fresh: frs, frsh
-frozen: frz, frzn, fz, fzn, froz, iqf
+frozen: froz, frz, frzn, fz, fzn, iqf
 fruit: frt
 gallon: gal, gl
 garlic: gar, garl, grlc
 gift card: gc
 gluten free: gf
+grain: grn
 granola: gran, grnla
 grape: grp
 greek: gk, grk
 green: grn
-grain: grn
-ground: gr, grd, grnd, gnd
+ground: gnd, gr, grd, grnd
+ground beef: gb
 guacamole: guac
 half and half: hh
 heavy: hvy
@@ -108,17 +111,18 @@ high efficiency: he
 honey: hny
 ice cream: ic
 italian: ital, itl
-jacket: jkt, jckt
+jacket: jckt, jkt
 jalapeno: jal, jalap
 juice: jc, jce
-kirkland signature: ks, kirk
-ladies: lds, lad
-large: lg, lrg, lge
-laundry: ldry, lndry, laun
+kirkland signature: kirk, ks
+ladies: lad, lds
+large: lg, lge, lrg
+laundry: laun, ldry, lndry
 lemon: lem, lmn
-light: lt, lgt
+light: lgt, lt
 liquid: liq, lqd
 liter: ltr
+load: ld, lds
 long sleeve: ls
 lowfat: lf
 macaroni: mac
@@ -131,30 +135,35 @@ mixed: mxd
 monterey: mont
 mountain: mtn
 mozzarella: moz, mozz
-multivitamin: mv, multivit
+multivitamin: multivit, mv
 mushroom: mush, shroom
 natural: nat, ntrl
 nature made: nm
+natures bounty: nb
+neutrogena: neut, ntg
 new york: ny
 nonfat: nf
 olive: olv
 olive oil: oo
-orange: orng, orn
+one a day: oad
+orange: orn, orng
 orange juice: oj
 organic: og, or, org, orgc, orgn, orgnc
 original: orig
-pack: pk, pck, pkg
+pack: pck, pk, pkg
 pajamas: pj, pjs
-paper: ppr, pap
+paper: pap, ppr
 paper towel: pt
 parmesan: parm
 peanut: pnt, pnut
 peanut butter: pb
-pepper: pep, ppr, pepp
+pepper: pep, pepp, ppr
 pepperoni: pep, pepp
 philadelphia: phil, philly
 piece: pc, pcs
 pineapple: pina, pnapl
+pinot grigio: pg
+pinot noir: pn
 pork: prk
 potato: pot, pto, ptto
 pound: lbs
@@ -162,22 +171,27 @@ powder: pdr, pwd, pwdr
 premium: prem, prm
 prescription: rx
 protein: pro, prot, prtn, ptn
-quart: qt
+protein bar: pbar
+quart: qrt, qt
 quarter: qtr
 queen: qn
 raspberry: rasp, razz
+ravioli: rav
+red: rd
 reduced fat: rf
 regular: reg
+reserve: res, resv, rsv
 roast: rst
 roasted: rst, rstd
 rotisserie: rot, roti, rotis
-salad: sld, sal
+salad: sal, sld
 salmon: salm, slmn
 salted: sltd
-sandwich: sand, sndw, sndwch
+sandwich: sand, sndw, sndwch, sndwh
 sauce: sc, sce
-sausage: saus, ssg, sausg
+sausage: saus, sausg, ssg
 sauvignon: sauv
+sauvignon blanc: sb
 seasoning: seas, ssng
 seedless: sdls
 short sleeve: ss
@@ -188,14 +202,14 @@ skinless: skls, sknls
 sliced: sl, slc, slcd, sli
 small: sm, sml
 smoked: smk, smkd
-sparkling: spk, spkl, sprk, spark
+sparkling: spark, spk, spkl, sprk
 spinach: spin
 spring: spr, sprg
 stainless steel: ss
 starbucks: sbux
 steak: stk
-stick: stk, stix
-strawberry: straw, strw, strwb, strawb
+stick: stix, stk
+strawberry: straw, strawb, strw, strwb
 sugar: sgr, sug
 sugar free: sf
 sweet: sw, swt
@@ -203,29 +217,35 @@ tender: tndr
 thigh: thg, thgh
 tissue: tis, tiss
 toilet paper: tp
-tomato: tom, tmto
+tomato: tmto, tom
 tomato on vine: tov
 toothbrush: tb
 toothpaste: tpaste, tpst
 tortilla: tort
 towel: twl
 turkey: tky, trk, trky, turk
+turmeric: turm
 ultra: ult
 unleaded: unl
 unsalted: uns, unsltd
 unsweetened: unsw, unswt
 vacuum: vac
 vanilla: van, vnl
-variety: var, vty, vrty
+variety: var, vrty, vty
 variety pack: vp
 vegetable: veg, vegg
+vinegar: vin, vngr
 vitamin: vit, vita
+vitamin c: vitc
+vitamin d: vitd
 water: wtr
 wheat: wht
-white: wh, wht, whi
+white: wh, whi, wht
 whole: wh, whl
+whole grain: wg
 whole wheat: ww
 women: wm, wmn, wmns
 yellow: yel, ylw
-yogurt: yog, ygt, ygrt
+yogurt: ygrt, ygt, yog
+yukon gold: ykn
 `;

@@ -3,26 +3,31 @@ import type { CategoryData } from '../types';
 export const bakery: CategoryData = {
   products: `
 bakery: bagel, bread, cake, muffin, pastry, pie
-bread: artisan roll, baguette, brioche, bun, challah, ciabatta, cornbread,
-  country french, dinner roll, flatbread, focaccia, french bread, garlic bread,
-  hoagie, loaf, multigrain bread, naan, pita, rye, sourdough, sweet roll,
-  torta, wheat bread, white bread
-bun: hamburger bun, hot dog bun
-dessert: brownie, cake, cannoli, cobbler, macaron, macaroon, mousse, pie, tart,
-  tiramisu
-cake: bar cake, bundt, cheesecake, coffee cake, cupcake, panettone, pound cake,
-  sheet cake, shortcake, tres leches, tuxedo cake
-pastry: beignet, cinnamon roll, croissant, danish, donut, eclair, madeleine,
-  morning bun, palmier, rugelach, scone, strudel, turnover
-pie: apple pie, key lime pie, pecan pie, pumpkin pie
-banana bread, crepe, english muffin
+bread: artisan bread, artisan roll, baguette, boule, brioche, bun, challah,
+  cheese bread, ciabatta, cornbread, country french, cranberry walnut bread,
+  dinner roll, flatbread, focaccia, french bread, garlic bread, hoagie,
+  italian bread, kaiser roll, loaf, multigrain, multigrain bread, naan, pita,
+  pugliese, pumpernickel, rye, sourdough, torta, whole grain
+dessert: brownie, cake, cannoli, cobbler, macaron, macaroon, pie, tart
+cake: angel food, bar cake, bundt, carrot cake, cheesecake, chocolate cake,
+  coffee cake, crumb cake, cupcake, half sheet, lemon loaf, panettone,
+  pound cake, red velvet, round cake, sheet cake, shortcake, tres leches,
+  tuxedo cake
+pastry: babka, bear claw, beignet, cinnamon roll, concha, croissant, danish,
+  donut, eclair, fritter, kouign amann, madeleine, morning bun,
+  pain au chocolat, palmier, rugelach, scone, strudel, turnover
+pie: apple pie, cherry pie, cream pie, key lime pie, meringue pie, peach pie,
+  pecan pie, pumpkin pie
+cookie: chocolate chunk, cookie tray, gourmet cookie, oatmeal raisin
+muffin: blueberry muffin, corn muffin
+banana bread, crepe
 `,
   brands: `
 bagel: einstein
-naan: stonefire
 bread: la brea
+naan: stonefire
 `,
   hints: `
-artisan, baked, streusel
+artisan, baked, lattice, rustic, streusel
 `,
 };

@@ -2,36 +2,41 @@ import type { CategoryData } from '../types';
 
 export const dairy: CategoryData = {
   products: `
-dairy: butter, cheese, cream, cream cheese, cottage cheese, milk, sour cream,
+dairy: butter, cheese, cottage cheese, cream, cream cheese, milk, sour cream,
   yogurt
 butter: butter quarters, margarine, salted butter, unsalted butter
-cheese: american cheese, cheddar, cheese stick, colby, colby jack, havarti,
-  mexican blend, monterey jack, mozzarella, muenster, pepper jack, provolone,
-  ricotta, shredded cheese, string cheese, swiss
+cheese: american cheese, cheddar, cheese block, cheese slice, cheese stick,
+  colby, colby jack, havarti, mexican blend, monterey jack, mozzarella,
+  muenster, pepper jack, provolone, ricotta, sharp cheddar, shredded cheese,
+  shredded mozzarella, sliced cheese, string cheese, swiss
 cream: half and half, heavy cream, whipped cream
 creamer: coffee creamer, half and half
 egg: brown egg, cage free, free range, hard boiled, large egg, pasture raised
-egg white, eggnog, liquid egg, buttermilk, chocolate milk, kefir, pudding
 milk: fat free milk, homogenized, lactose free, lowfat milk, nonfat milk,
-  reduced fat milk, skim milk, whole milk
-plant milk: almond milk, coconut milk, oat milk, soy milk
-yogurt: greek yogurt, skyr, yogurt drink, yogurt tube, parfait
+  reduced fat milk, skim milk, ultra filtered milk, whole milk
+yogurt: greek yogurt, parfait, skyr, yogurt drink, yogurt tube
 juice: orange juice
+buttermilk, buttery spread, chocolate milk, cold foam, cookie dough,
+  crescent roll, egg white, eggnog, ginger shot, juice shot, kefir, liquid egg,
+  pudding, rice pudding
 `,
   brands: `
-butter: challenge, country crock, kerrygold, land o lakes, plugra
-cheese: babybel, cabot, cheese heads, frigo, galbani, kraft singles,
-  laughing cow, sargento, tillamook
+butter: blue bonnet, challenge, country crock, earth balance, kerrygold,
+  land o lakes, lurpak, plugra, smart balance
+cheese: babybel, borden, cabot, cacique, cheese heads, cracker barrel, frigo,
+  galbani, kraft singles, laughing cow, polly o, sargento, tillamook
 cream cheese: philadelphia
-creamer: coffee mate, international delight, nutpods
-egg: egglands, vital farms, wilcox
+creamer: coffee mate, international delight, nutpods, silk
+egg: egglands, happy egg, nellies, pete gerry, vital farms, wilcox
+kefir: lifeway
 milk: darigold, fairlife, horizon, lactaid, organic valley
-almond milk: almond breeze, califia
-oat milk: oatly
-sour cream: daisy, knudsen
+orange juice: floridas natural, tropicana
+pudding: jello, kozy shack
+sour cream: breakstone, daisy, knudsen
 whipped cream: cool whip, reddi wip
-yogurt: activia, chobani, danimals, dannon, fage, gogurt, noosa, oikos, siggis,
-  stonyfield, yakult, yoplait
+yogurt: activia, chobani, danimals, dannon, ellenos, fage, gogurt,
+  icelandic provisions, la fermiere, lala, light fit, mountain high, noosa,
+  oikos, oui, siggis, stonyfield, two good, wallaby, yakult, yoplait
 `,
   hints: `
 dozen, fat free, greek, lowfat, nonfat, reduced fat, sharp, shredded

@@ -1,53 +1,80 @@
 /** Words that say nothing of a product's kind. Listed so that none is read as an abbreviation. */
 export const descriptors = `
-signature, organic, natural, fresh, premium, classic, original,
-  regular, select, deluxe, gourmet, fancy, supreme, ultimate, ultra, advanced,
-  complete, essential, plus, pro, max, super, extra, pure, real, simply, best,
-  new, special, traditional, homestyle, imported, local, value, family, party,
-  club, bulk, bonus, combo, bundle, assorted, assortment, variety, mixed, blend,
-  medley, multi, collection, edition, style, flavor, flavored, brand, price,
-  platinum, professional, reserve, total, daily, everyday, holiday, seasonal
-pop, pack, count, box, bag, bottle, can, jar, tub, tube, tray, case, carton, roll,
-  stick, slice, strip, chunk, cube, block, wedge, ball, pod, pac, pad, refill,
-  kit, packet, single, double, triple, duo, trio, half, quarter, pair, size,
-  ounce, oz, pound, lb, gallon, quart, pint, liter, ml, kg, inch, foot, each
-mini, small, medium, large, jumbo, giant, big, little, petite, colossal, tall,
-  long, wide, thick, slim, heavy, lite, full, whole, low, high, zero, free,
-  less, reduced, round, square, flat, deep
-black, blue, brown, gold, golden, gray, green, navy, pink, purple, red, silver,
-  white, yellow, clear, dark, bright, color, rainbow
-raw, cooked, roasted, grilled, fried, smoked, steamed, toasted, boiled, glazed,
-  marinated, seasoned, stuffed, filled, covered, coated, dipped, frosted,
-  whipped, sliced, diced, chopped, minced, crushed, crumbled, grated, shaved,
-  ground, peeled, pitted, shelled, sprouted, pickled, aged, cut, dry, instant,
-  ready, prepared, liquid, powder, spray, foam, concentrate, iced
-salted, unsalted, sweet, sweetened, unsweetened, sour, spicy, hot, cold, cool,
-  mild, plain, bold, rich, creamy, crunchy, crispy, chunky, smooth, soft, hard,
-  firm, tender, lean, savory, tangy, zesty, strong, gentle, sensitive, clean,
-  scented, unscented, tropical, lavender, peppermint, maple, mocha, hickory,
-  applewood, mesquite, barbecue, buffalo, cajun, chipotle, teriyaki, everything
-wild, farm, grass, fed, raised, gluten, vegan, keto, paleo, kosher, halal,
-  healthy, fat, sodium, calorie, fiber, wheat, multigrain, soy, energy, power
-american, alaskan, asian, atlantic, australian, belgian, california, canadian,
+advanced, assorted, assortment, best, blend, bonus, brand, bulk, bundle,
+  classic, club, collection, combo, complete, daily, deluxe, edition, essential,
+  everyday, extra, family, fancy, flavor, flavored, fresh, gourmet, holiday,
+  homestyle, imported, local, max, medley, mixed, multi, natural, new, original,
+  party, platinum, plus, premium, price, pro, professional, pure, real, regular,
+  reserve, seasonal, select, signature, simply, special, style, super, supreme,
+  total, traditional, ultimate, ultra, value
+bag, ball, block, bottle, box, can, carton, case, chunk, count, cube, double,
+  duo, each, foot, gallon, half, inch, jar, kg, kit, lb, liter, ounce, oz, pack,
+  packet, pad, pair, pint, pod, pop, pound, quart, quarter, refill, roll,
+  single, size, slice, stick, strip, tray, trio, triple, tub, tube, wedge
+big, colossal, deep, flat, free, full, giant, heavy, high, jumbo, large, less,
+  lite, little, long, low, medium, mini, petite, reduced, round, slim, small,
+  square, tall, thick, whole, wide, zero
+black, blue, bright, brown, clear, color, dark, gold, golden, gray, green, navy,
+  pink, purple, rainbow, red, silver, white, yellow
+aged, boiled, chopped, coated, concentrate, cooked, covered, crumbled, crushed,
+  cut, diced, dipped, dry, filled, foam, fried, frosted, glazed, grated,
+  grilled, ground, iced, instant, liquid, marinated, minced, peeled, pickled,
+  pitted, powder, prepared, raw, ready, seasoned, shaved, shelled, sliced,
+  smoked, spray, sprouted, steamed, stuffed, toasted, whipped
+applewood, barbecue, bold, buffalo, cajun, chipotle, chunky, clean, cold, cool,
+  creamy, everything, firm, gentle, hard, hickory, hot, lavender, maple,
+  mesquite, mild, mocha, peppermint, plain, rich, savory, sensitive, smooth,
+  soft, sour, spicy, strong, sweet, sweetened, tangy, tender, teriyaki,
+  tropical, unsweetened, zesty
+calorie, energy, farm, fat, fed, fiber, grass, halal, healthy, kosher, paleo,
+  power, raised, sodium, soy, vegan, wheat, wild
+alaskan, american, asian, atlantic, australian, belgian, california, canadian,
   chinese, english, european, french, hawaiian, himalayan, indian, irish,
   italian, japanese, korean, mediterranean, mexican, norwegian, pacific,
   southwest, spanish, thai, tuscan
-adult, baby, infant, junior, kid, senior, home, house, office, indoor,
-  travel, sport, country, mountain, valley, island, ocean, sea, river, coast,
-  nature, harvest, sun, star, spring, summer, fall, winter, day, night,
-  morning, breakfast, lunch, dinner, food, gift, card, heart, hand, face, eye,
-  air, ice, oven, bath, wash, care, comfort, control, protection, performance
-cotton, glass, leather, metal, plastic, rubber, aluminum, electric, portable,
-  rechargeable, reusable, insulated, adjustable, smart, quick, easy, good,
-  all, one, two, three, four, five, no, non, not, item
+adult, air, baby, bath, breakfast, card, care, coast, comfort, control, country,
+  day, dinner, eye, face, fall, food, gift, hand, harvest, heart, home, house,
+  ice, indoor, infant, island, junior, kid, lunch, morning, mountain, nature,
+  night, ocean, office, oven, performance, protection, river, sea, senior,
+  sport, spring, star, summer, sun, travel, valley, wash, winter
+adjustable, all, aluminum, cotton, easy, electric, five, four, glass, good,
+  insulated, item, leather, metal, no, non, not, one, plastic, portable, quick,
+  rechargeable, reusable, rubber, smart, three, two
+after, alpine, amazing, ancient, any, arctic, aroma, authentic, auto, basic,
+  beast, birthday, blast, bliss, bloom, blossom, border, break, brick, bridge,
+  broad, burst, cabin, cafe, castle, center, chain, check, chill, chilled,
+  circle, class, cloud, coarse, corner, cozy, cross, crust, custom, design,
+  dipper, direct, dream, dual, eagle, east, easter, edge, elite, fast, favorite,
+  festival, festive, field, fiesta, fine, flame, flow, fold, force, form,
+  fortified, front, fusion, glow, grade, great, grove, heat, heritage, hero,
+  ideal, imperial, jungle, limited, line, live, love, luxury, market, master,
+  meadow, mega, micro, mist, modern, mother, orchard, outer, over, paradise,
+  part, peak, pearl, pick, point, prairie, pretty, print, quality, rapid, rare,
+  rest, ridge, rise, road, rock, season, serve, shape, share, shield, shine,
+  shore, side, sky, solid, source, south, splash, split, spot, stack, start,
+  state, store, storm, sunrise, sunset, system, team, touch, trim, true, twist,
+  type, urban, valentine, village, vintage, warm, wave, wear, week, weight,
+  well, west, world, year
+action, angel, anti, art, autumn, back, balance, band, barrel, base, bay, beach,
+  bear, bee, bell, better, bird, boat, breeze, brush, bubble, camp, canyon, cap,
+  cedar, charm, chef, city, coastal, core, cover, craft, creek, crispy, crown,
+  crunchy, crystal, dash, delight, diamond, drop, duty, earth, end, express,
+  fair, feast, fire, first, flex, forest, frost, fun, gem, gluten, grand, guard,
+  happy, head, health, hill, hunter, joy, keto, lake, land, layer, leaf, level,
+  life, lock, log, lucky, magic, moon, nacho, north, oak, old, organic, park,
+  path, perfect, pine, planet, play, pocket, portion, press, rain, range, ring,
+  roasted, root, royal, salted, scoop, shell, shot, simple, smoke, snap, snow,
+  speed, step, stone, street, sunny, taste, tech, test, time, tip, toast, tower,
+  town, treat, tri, unsalted, variety, velvet, way, wonder, work, young, zone
 `;
 
 /** Products that more often name another product's flavor. */
 export const flavors = `
-almond, bacon, caramel, cheddar, chili, chocolate, cinnamon, cocoa,
-  dark chocolate, fudge, hazelnut, honey, jasmine, milk chocolate, oat,
-  parmesan, pecan, protein, ranch, rose, salt, sea salt, sesame, sugar, toffee,
-  truffle, vanilla, white chocolate
+almond, bacon, butter, caramel, cheddar, cheese, chili, chocolate, churro,
+  cinnamon, cocoa, cookie dough, cream, dark chocolate, fudge, garden, grain,
+  ham, hazelnut, honey, jasmine, kimchi, milk chocolate, oat, olive, parmesan,
+  pecan, pepperoni, protein, ranch, rose, salt, sea salt, sesame, shrimp, sugar,
+  taco, toffee, truffle, vanilla, white chocolate
 `;
 
 /** Brands that span every category. */

@@ -5,17 +5,20 @@ export const electronics: CategoryData = {
 electronics: camera, computer, drone, game console, headphones, phone, printer,
   projector, smartwatch, speaker, tablet, television
 television: oled, qled, smart tv
-computer: chromebook, desktop, laptop
+computer: all in one, chromebook, desktop, gaming pc, laptop
 headphones: earbuds, headset
 speaker: soundbar, subwoofer
 camera: dash cam, doorbell, security camera, webcam
 networking: mesh wifi, modem, router
 printer ink: ink, ink cartridge, toner
 charger: charging cable, power bank, power station
-appliance: chest freezer, cooktop, dishwasher, dryer, refrigerator,
-  washing machine
-cable, fitness tracker, flash drive, game controller, hard drive, keyboard,
-  memory card, monitor, mouse, ssd, thermostat, tv mount, video game
+appliance: chest freezer, cooktop, dishwasher, dryer, gas range, range hood,
+  refrigerator, upright freezer, wall oven, washing machine, wine cooler
+adapter, antenna, blu ray, cable, docking station, fitness tracker, flash drive,
+  game controller, hard drive, keyboard, memory card, microphone, monitor,
+  mouse, phone case, radio, scanner, screen protector, smart plug, ssd,
+  streaming stick, stylus, thermostat, turntable, tv mount, video game,
+  walkie talkie
 `,
   brands: `
 camera: arlo, blink, canon, gopro, instax, lorex, nikon
@@ -34,6 +37,6 @@ airtag, anker, belkin, galaxy, logitech, microsoft, panasonic, samsung, sandisk,
   seagate, sony, whirlpool
 `,
   hints: `
-bluetooth, digital, gaming, gb, hdmi, uhd, usb, wifi, wireless
+bluetooth, digital, gaming, hdmi, uhd, usb, wifi, wireless
 `,
 };

@@ -8,15 +8,14 @@ tissue: facial tissue
 cup: cold cup, hot cup, paper cup, plastic cup, red cup
 plate: paper plate, plastic plate
 cutlery: fork, plastic cutlery, spoon
-trash bag: compactor bag, contractor bag, drawstring, flex tech, kitchen bag,
-  lawn bag, tall kitchen, trash, wastebasket liner, can liner
+trash bag: can liner, compactor bag, contractor bag, drawstring, flex tech,
+  kitchen bag, lawn bag, tall kitchen, trash, wastebasket liner
 storage bag: freezer bag, freezer gallon, freezer quart, gallon bag, quart bag,
-  sandwich bag, snack bag, vacuum bag
+  sandwich bag, slider bag, snack bag, storage gallon, storage quart, vacuum bag
 foil: aluminum foil, foil pan
 plastic wrap: food wrap, stretch tite
-coffee filter, parchment, parchment paper, straw, toothpick, wax paper
-laundry: bleach, dryer sheet, fabric softener, laundry detergent,
-  scent booster, stain remover
+laundry: bleach, dryer sheet, fabric softener, laundry detergent, scent booster,
+  stain remover
 detergent: dishwasher detergent, laundry detergent
 laundry detergent: laundry pac, laundry pod, liquid laundry, ultra clean
 dryer sheet: fabric sheet
@@ -25,42 +24,54 @@ dishwasher detergent: dish pac, dishwasher pac, dishwasher pod,
   dishwasher tablet
 cleaning supplies: broom, cleaner, dish soap, disinfecting wipe, duster, mop,
   rinse aid, sponge
-cleaner: all purpose cleaner, degreaser, disinfectant, drain cleaner,
-  glass cleaner, toilet bowl cleaner, toilet wand
+cleaner: all purpose cleaner, bathroom cleaner, carpet shampoo, degreaser,
+  disinfectant, drain cleaner, floor cleaner, glass cleaner, oven cleaner,
+  toilet bowl cleaner, toilet wand
 sponge: scouring pad, scrub sponge
 wipe: disinfecting wipe, household wipe
-air freshener, nitrile glove, rubber glove
-pet: cat food, cat litter, cat treat, dog bed, dog food, dog toy, dog treat,
-  pet bed, puppy pad, bird seed
+pet: bird seed, cat food, cat litter, cat treat, dog bed, dog food, dog toy,
+  dog treat, pet bed, puppy pad
 pet food: cat food, dog food
 dog food: adult dog, kibble, puppy food
-cat food: maintenance cat, indoor cat
-dog treat: bully stick, dental chew, dog biscuit, dog chew, rawhide
+cat food: indoor cat, maintenance cat
+dog treat: bully stick, chicken jerky, dental chew, dog biscuit, dog chew,
+  duck jerky, pig ear, rawhide
 cat litter: litter
+grilling: briquette, charcoal, wood pellet
+scent booster: fresh bead, scent bead
+disposable cup: clear cup, cold cup, foam cup, hot cup, paper cup, plastic cup,
+  red cup
+freezer bag: freezer gallon, freezer quart
+coffee filter, parchment, parchment paper, toothpick, wax paper
+air freshener, baking cup, butcher paper, drinking straw, lint roller,
+  nitrile glove, rubber glove, shopping bag, steam pan, takeout container
 `,
   brands: `
 air freshener: air wick, febreze, glade
+aluminum foil: reynolds
 cat food: fancy feast, friskies, meow mix, sheba
 cat litter: fresh step, scoop away, tidy cats
-cleaner: ajax, bona, comet, drano, fabuloso, mr clean, odoban, pine sol,
-  scrubbing bubbles, simple green
-disinfectant: clorox, lysol
-glass cleaner: sprayway, windex
+cat treat: churu, temptations
+cleaner: affresh, ajax, bar keepers, bona, clr, comet, drano, easy off,
+  fabuloso, kaboom, mr clean, odoban, pine sol, pledge, scrubbing bubbles,
+  simple green, soft scrub, tilex, weiman
 dish soap: dawn, palmolive
 dishwasher detergent: cascade, finish
-dog food: blue buffalo, cesar, iams, natures domain, nutro, pedigree, purina
+disinfectant: clorox, lysol
+dog food: beneful, blue buffalo, cesar, freshpet, hills science, iams,
+  natures domain, nulo, nutro, pedigree, purina, rachael ray, royal canin
 dog treat: dentastix, greenies, milk bone
 dryer sheet: bounce
 fabric softener: downy, snuggle, suavitel
-aluminum foil: reynolds
-facial tissue: kleenex
-laundry detergent: all free clear, arm hammer, dreft, ecos, gain, persil,
-  purex, tide
+facial tissue: kleenex, scotties
+glass cleaner: sprayway, windex
+laundry detergent: all free clear, ariel, arm hammer, dreft, ecos, gain, persil,
+  purex, seventh generation, tide, woolite
 mop: o cedar, swiffer
-paper plate: chinet, dixie
-plastic cup: solo
-paper towel: bounty, brawny, viva
 napkin: vanity fair
+paper plate: chinet, dixie
+paper towel: bounty, brawny, viva
+plastic cup: solo
 plastic wrap: press n seal, saran
 rinse aid: jet dry
 scent booster: unstopables
@@ -71,7 +82,7 @@ toilet paper: angel soft, charmin, cottonelle, quilted northern, scott
 trash bag: forceflex, glad, hefty
 `,
   hints: `
-cat, cleaning, dish, disinfecting, disposable, dog, fabric, kitten, paper, ply,
-  puppy, scent, toilet
+bead, cat, cleaning, dish, disinfecting, disposable, dog, fabric, kitten, load,
+  pac, paper, ply, puppy, scent, scented, scrub, toilet, unscented, zipper
 `,
 };

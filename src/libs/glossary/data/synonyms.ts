@@ -22,8 +22,8 @@ cilantro: coriander
 clothing: apparel, clothes
 coca cola: coke
 coffee maker: coffee machine
-coffee pod: k cup, kcup, coffee capsule
-cold medicine: flu medicine, cough medicine, cough syrup
+coffee pod: coffee capsule, k cup, kcup
+cold medicine: cough medicine, cough syrup, flu medicine
 contact solution: lens solution, multipurpose solution
 copy paper: printer paper
 deli meat: cold cuts, lunch meat, sandwich meat
@@ -52,7 +52,7 @@ ground beef: hamburger meat, minced beef
 gum: chewing gum
 hand sanitizer: sanitizer
 headphones: earphones
-heavy cream: whipping cream, heavy whipping
+heavy cream: heavy whipping, whipping cream
 hot chocolate: hot cocoa
 hot dog: frank, frankfurter, wiener
 jacket: coat
@@ -69,14 +69,15 @@ mac and cheese: macaroni and cheese
 makeup: cosmetics
 mandarin: clementine, tangerine
 mayonnaise: mayo
-medicine: medication, meds, drug
-pain reliever: painkiller, pain relief, pain medicine, headache medicine
+medicine: drug, medication, meds
+omelet: omelette
+pain reliever: headache medicine, pain medicine, pain relief, painkiller
 pajamas: pyjamas, sleepwear
 pants: slacks, trousers
 pasta sauce: spaghetti sauce
 perfume: cologne, fragrance
 phone: cell phone, smartphone
-plant milk: nondairy milk, dairy free milk
+plant milk: dairy free milk, nondairy milk
 plastic wrap: cling film, cling wrap, saran wrap
 prepared meal: ready meal
 reading glasses: readers
@@ -86,16 +87,17 @@ salami: salame
 shoe: footwear
 shrimp: prawn
 slow cooker: crock pot
-sneaker: running shoe, tennis shoe, athletic shoe
-soda: soft drink, soda pop
+sneaker: athletic shoe, running shoe, tennis shoe
+soda: soda pop, soft drink
 sofa: couch
 sparkling water: carbonated water, fizzy water, seltzer, soda water
 spice: seasoning
-storage bag: plastic bag, zip bag, zipper bag, ziploc bag, ziplock bag, baggie
-sunscreen: sunblock, suntan lotion, spf
+storage bag: baggie, plastic bag, zip bag, ziploc bag, ziplock bag, zipper bag
+sunscreen: spf, sunblock, suntan lotion
 sweet potato: yam
 swimsuit: bathing suit, swimwear
 t shirt: tee, tshirt
+tabbouleh: tabouli
 television: tv
 toilet paper: bath tissue, bathroom tissue, toilet roll, toilet tissue
 trash bag: bin liner, garbage bag

@@ -1,0 +1,69 @@
+import { DividedRows } from '../../components/DividedRows';
+import { ListRow } from '../../components/ListRow';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Column } from '../../components/Stack';
+import {
+  useClearRecentSearches,
+  useRecentSearches,
+} from '../../hooks/useSearch';
+
+interface Props {
+  onSelectQuery(query: string): void;
+  onStartScan(): void;
+}
+
+/** Shown while the field is empty. */
+export function SearchStart({ onSelectQuery, onStartScan }: Props) {
+  const { data: queries = [], isPending } = useRecentSearches();
+  const clearRecentSearches = useClearRecentSearches();
+  if (isPending) {
+    return null;
+  }
+  return (
+    <ScrollContent keyboardDismissMode="on-drag">
+      {queries.length > 0 && (
+        <Column>
+          <SectionHeader
+            title="Recent searches"
+            action={{ label: 'Clear', onPress: clearRecentSearches }}
+          />
+          <DividedRows>
+            {queries.map(query => (
+              <ListRow
+                key={query}
+                icon="time-outline"
+                title={query}
+                onPress={() => onSelectQuery(query)}
+              />
+            ))}
+          </DividedRows>
+        </Column>
+      )}
+      <Column>
+        <SectionHeader title="Ways to search" />
+        <DividedRows>
+          <ListRow
+            key="name"
+            icon="text-outline"
+            title="Use your own words"
+            subtitle={'"Chicken thighs" finds ORGNC BS THG on a receipt.'}
+          />
+          <ListRow
+            key="number"
+            icon="keypad-outline"
+            title="Type an item number"
+            subtitle="It's on the shelf tag. The first digits are enough."
+          />
+          <ListRow
+            key="barcode"
+            icon="barcode-outline"
+            title="Scan with the camera"
+            subtitle="Find a receipt or a saved product by its barcode."
+            onPress={onStartScan}
+          />
+        </DividedRows>
+      </Column>
+    </ScrollContent>
+  );
+}
