@@ -1,3 +1,4 @@
+import { omit, partition } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { createBufferedEmitter } from '../../src/libs/emitter';
 import type {
@@ -12,9 +13,13 @@ interface FakeNotificationsState {
   promptResponse: 'granted' | 'denied';
   displayed: LocalNotification[];
   scheduled: (LocalNotification & { fireAt: Timestamp })[];
+  /** Every post in order, including those that replaced a displayed notification. */
+  postedIds: string[];
 }
 
-export type FakeNotifications = ReturnType<typeof createFakeNotifications>;
+function excludeId<T extends LocalNotification>(list: T[], id: string): T[] {
+  return list.filter(notification => notification.id !== id);
+}
 
 export function createFakeNotifications(clock: Clock) {
   const store = createStore<FakeNotificationsState>(() => ({
@@ -22,8 +27,20 @@ export function createFakeNotifications(clock: Clock) {
     promptResponse: 'granted',
     displayed: [],
     scheduled: [],
+    postedIds: [],
   }));
   const presses = createBufferedEmitter<ItemNumber>();
+
+  /** Without permission, both platforms drop a notification and report no error. */
+  function postNotification(notification: LocalNotification) {
+    const { permission, displayed, postedIds } = store.getState();
+    if (permission === 'granted') {
+      store.setState({
+        displayed: [...excludeId(displayed, notification.id), notification],
+        postedIds: [...postedIds, notification.id],
+      });
+    }
+  }
 
   const notifications: Notifications = {
     getPermission: async () => store.getState().permission,
@@ -33,43 +50,44 @@ export function createFakeNotifications(clock: Clock) {
       }
       return store.getState().permission;
     },
-    showNotification: async notification =>
-      store.setState(({ displayed }) => ({
-        displayed: [
-          ...displayed.filter(({ id }) => id !== notification.id),
-          notification,
-        ],
-      })),
-    scheduleNotification: async (notification, fireAt) =>
+    showNotification: async notification => postNotification(notification),
+    async scheduleNotification(notification, fireAt) {
+      if (fireAt <= clock.getTime()) {
+        throw new Error(`fireAt ${fireAt} must be in the future`);
+      }
       store.setState(({ scheduled }) => ({
         scheduled: [
-          ...scheduled.filter(({ id }) => id !== notification.id),
+          ...excludeId(scheduled, notification.id),
           { ...notification, fireAt },
         ],
-      })),
-    cancelScheduled: async cancelledId =>
-      store.setState(({ scheduled }) => ({
-        scheduled: scheduled.filter(({ id }) => id !== cancelledId),
-      })),
+      }));
+    },
+    cancelScheduled: async id =>
+      store.setState(state => ({ scheduled: excludeId(state.scheduled, id) })),
     listScheduledIds: async () =>
       store.getState().scheduled.map(({ id }) => id),
     onPress: presses.subscribe,
   };
 
-  /** Displays the scheduled notifications whose time has come, as the OS would. */
-  async function deliverDueNotifications() {
-    for (const { fireAt, ...notification } of store.getState().scheduled) {
-      if (fireAt <= clock.getTime()) {
-        await notifications.cancelScheduled(notification.id);
-        await notifications.showNotification(notification);
-      }
-    }
+  /** Fires the triggers whose time has come, as the operating system would. */
+  function deliverDueNotifications() {
+    const [due, scheduled] = partition(
+      store.getState().scheduled,
+      ({ fireAt }) => fireAt <= clock.getTime(),
+    );
+    store.setState({ scheduled });
+    due.forEach(trigger => postNotification(omit(trigger, ['fireAt'])));
+  }
+
+  function pressNotification({ id, itemNumber }: LocalNotification) {
+    store.setState(state => ({ displayed: excludeId(state.displayed, id) }));
+    presses.emit(itemNumber);
   }
 
   return {
     ...notifications,
     store,
     deliverDueNotifications,
-    emitPress: presses.emit,
+    pressNotification,
   };
 }

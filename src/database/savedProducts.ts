@@ -1,6 +1,6 @@
 import type { Barcode, Symbology } from '../types/barcode';
 import type { ItemNumber } from '../types/primitives';
-import type { SavedProduct } from '../types/saved';
+import type { ItemLookup, SavedProduct } from '../types/saved';
 import type { SqlExecutor } from '../types/sql';
 
 interface SavedProductRow extends Omit<SavedProduct, 'barcode' | 'alertsOn'> {
@@ -45,6 +45,45 @@ export async function selectSavedProduct(
     [itemNumber],
   );
   return row && toSavedProduct(row);
+}
+
+/** Yields an ItemLookup for each row of a table aliased `target`. */
+const LOOKUP_COLUMNS = `
+  coalesce(
+    (SELECT name FROM offer_names WHERE item_number = target.item_number
+     ORDER BY id DESC LIMIT 1),
+    (SELECT name FROM items WHERE item_number = target.item_number)
+  ) AS knownName,
+  (SELECT category FROM items WHERE item_number = target.item_number) AS category,
+  (SELECT last_paid FROM items WHERE item_number = target.item_number) AS lastPaid,
+  (SELECT max(sent_at) FILTER (WHERE status = 'shown') FROM alert_log
+   WHERE item_number = target.item_number) AS lastAlertAt`;
+
+export function selectItemLookup(
+  sql: SqlExecutor,
+  itemNumber: ItemNumber,
+): Promise<ItemLookup | null> {
+  return sql.selectOne(
+    `SELECT ${LOOKUP_COLUMNS} FROM (SELECT ? AS item_number) AS target`,
+    [itemNumber],
+  );
+}
+
+/** Most recently saved first. A null `itemNumber` selects every saved product. */
+export async function selectProductsWithLookups(
+  sql: SqlExecutor,
+  itemNumber: ItemNumber | null,
+): Promise<{ product: SavedProduct; lookup: ItemLookup }[]> {
+  const rows = await sql.selectAll<SavedProductRow & ItemLookup>(
+    `SELECT ${COLUMNS}, ${LOOKUP_COLUMNS} FROM saved_products AS target
+     WHERE ?1 IS NULL OR item_number = ?1
+     ORDER BY created_at DESC, item_number`,
+    [itemNumber],
+  );
+  return rows.map(({ knownName, category, lastPaid, lastAlertAt, ...row }) => ({
+    product: toSavedProduct(row),
+    lookup: { knownName, category, lastPaid, lastAlertAt },
+  }));
 }
 
 /** Leaves products that are already saved unchanged. Returns the number added. */

@@ -1,3 +1,19 @@
 import type { Device } from '../types/device';
+import { openServices } from '.';
 
-export function registerBackgroundRefresh(_device: Device): void {}
+async function runBackgroundRefresh(device: Device): Promise<void> {
+  const { alerts, catalog } = await openServices(device);
+  try {
+    // With no alert to deliver, a download would only cost data and battery.
+    if (await alerts.hasWatchedProducts()) {
+      await catalog.refreshCatalog();
+    }
+  } finally {
+    await alerts.checkAlerts();
+  }
+}
+
+/** Call it from the entry point: a background launch mounts no component. */
+export function registerBackgroundRefresh(device: Device): void {
+  device.backgroundTask.registerTask(() => runBackgroundRefresh(device));
+}

@@ -42,12 +42,13 @@ export function createServices(device: Device, database: Database) {
   const catalog = createCatalogService(core);
   const matches = createMatchesService(core);
   const offers = createOffersService({ ...core, matches });
+  const alerts = createAlertsService(core);
   const account = createAccountService(core);
 
   return {
     account,
     adjustments: createAdjustmentsService(core),
-    alerts: createAlertsService(core),
+    alerts,
     archive,
     backup,
     calendar,
@@ -61,7 +62,7 @@ export function createServices(device: Device, database: Database) {
     matches,
     offers,
     repeatBuys: createRepeatBuysService(core),
-    saved: createSavedService(core),
+    saved: createSavedService({ ...core, alerts }),
     search: createSearchService({ ...core, offers }),
     settings,
     spending: createSpendingService(core),

@@ -1,7 +1,10 @@
-import { noop } from 'es-toolkit';
+import { groupBy, noop } from 'es-toolkit';
+import { selectOffersForItems } from '../database/offers';
 import {
   deleteSavedProduct,
   insertSavedProducts,
+  selectItemLookup,
+  selectProductsWithLookups,
   selectSavedProduct,
   selectSavedProducts,
   updateAlertsOn,
@@ -9,32 +12,42 @@ import {
   updateCustomName,
 } from '../database/savedProducts';
 import { isEncodable } from '../libs/barcodes/encoding';
+import { createSavedEntry, groupSavedEntries } from '../libs/saved/entries';
 import type { Barcode } from '../types/barcode';
-import type { Notifications } from '../types/device/notifications';
 import type { Clock } from '../types/device/system';
+import type { Gated } from '../types/entitlement';
 import type { EventBus } from '../types/events';
 import type { ItemNumber } from '../types/primitives';
-import type { SavedProduct } from '../types/saved';
+import type {
+  ItemLookup,
+  SavedEntry,
+  SavedList,
+  SavedProduct,
+} from '../types/saved';
 import type { Database } from '../types/sql';
+import type { AlertsService } from './alerts.service';
+import type { CalendarService } from './calendar.service';
 import type { EntitlementService } from './entitlement.service';
 
 interface Dependencies {
+  alerts: AlertsService;
+  calendar: CalendarService;
   clock: Clock;
   database: Database;
   entitlement: EntitlementService;
   events: EventBus;
-  notifications: Notifications;
 }
 
-export type NewSavedProduct = Pick<SavedProduct, 'itemNumber' | 'name'> &
+type NewSavedProduct = Pick<SavedProduct, 'itemNumber' | 'name'> &
   Partial<SavedProduct>;
 
 export function createSavedService({
+  alerts,
+  calendar,
   clock,
   database,
   entitlement,
   events,
-  notifications,
 }: Dependencies) {
   /** Null if the product is not saved, and always without Plus. */
   async function getProduct(
@@ -51,6 +64,44 @@ export function createSavedService({
     return products.map(product => product.itemNumber);
   }
 
+  /** Null without Plus, since the name can come from a locked offer. */
+  async function lookUpItem(
+    itemNumber: ItemNumber,
+  ): Promise<ItemLookup | null> {
+    const { hasPlus } = await entitlement.getAccess();
+    return hasPlus ? selectItemLookup(database, itemNumber) : null;
+  }
+
+  async function loadEntries(itemNumber: ItemNumber | null) {
+    const today = calendar.getToday();
+    const rows = await selectProductsWithLookups(database, itemNumber);
+    const itemNumbers = rows.map(({ product }) => product.itemNumber);
+    const offersByItem = groupBy(
+      await selectOffersForItems(database, itemNumbers, today),
+      offer => String(offer.itemNumber),
+    );
+    return rows.map(({ product, lookup }) =>
+      createSavedEntry(
+        product,
+        lookup,
+        offersByItem[product.itemNumber] ?? [],
+        today,
+      ),
+    );
+  }
+
+  function listEntries(): Promise<Gated<SavedList>> {
+    return entitlement.loadIfPlus(async () =>
+      groupSavedEntries(await loadEntries(null), calendar.getToday()),
+    );
+  }
+
+  function getEntry(itemNumber: ItemNumber): Promise<Gated<SavedEntry | null>> {
+    return entitlement.loadIfPlus(
+      async () => (await loadEntries(itemNumber))[0] ?? null,
+    );
+  }
+
   async function commitChange<T>(write: () => Promise<T>): Promise<T> {
     const { hasPlus } = await entitlement.getAccess();
     if (!hasPlus) {
@@ -61,12 +112,9 @@ export function createSavedService({
     return result;
   }
 
-  /** Never rejects: a failed prompt must not fail the change that caused it. */
-  async function requestPermissionIfUndetermined(): Promise<void> {
-    if ((await notifications.getPermission().catch(noop)) === 'undetermined') {
-      await notifications.requestPermission().catch(noop);
-      events.publish('notificationPermission');
-    }
+  /** A failed prompt must not fail the change that caused it. */
+  function requestPermission(): Promise<void> {
+    return alerts.requestPermission().catch(noop);
   }
 
   /**
@@ -83,7 +131,7 @@ export function createSavedService({
     };
     await commitChange(() => insertSavedProducts(database, [product]));
     if (product.alertsOn) {
-      await requestPermissionIfUndetermined();
+      await requestPermission();
     }
   }
 
@@ -97,7 +145,7 @@ export function createSavedService({
   ): Promise<void> {
     await commitChange(() => updateAlertsOn(database, itemNumber, alertsOn));
     if (alertsOn) {
-      await requestPermissionIfUndetermined();
+      await requestPermission();
     }
   }
 
@@ -125,6 +173,9 @@ export function createSavedService({
   return {
     getProduct,
     listItemNumbers,
+    lookUpItem,
+    listEntries,
+    getEntry,
     saveProduct,
     removeProduct,
     setAlertsOn,

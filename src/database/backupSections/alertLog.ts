@@ -1,11 +1,15 @@
+import { omit } from 'es-toolkit';
 import { alertSchema, type Alert } from '../../types/alert';
 import type { BackupSection } from '../../types/backupSection';
-import { selectAlertsByStatus, upsertAlerts } from '../alertLog';
+import { selectShownEntries, upsertAlerts } from '../alertLog';
 
 /** Holds shown alerts only: the restoring phone plans the others for itself. */
 export const alertLogSection: BackupSection<Alert> = {
   name: 'alertLog',
   rowSchema: alertSchema,
-  exportRows: sql => selectAlertsByStatus(sql, 'shown'),
+  async exportRows(sql) {
+    const entries = await selectShownEntries(sql);
+    return entries.map(entry => omit(entry, ['status']));
+  },
   mergeRows: (transaction, rows) => upsertAlerts(transaction, rows, 'shown'),
 };

@@ -1,0 +1,77 @@
+import { StyleSheet, View } from 'react-native';
+import { Divider } from '../../components/Divider';
+import { Footnote } from '../../components/Footnote';
+import { List } from '../../components/List';
+import { ListRow } from '../../components/ListRow';
+import { NotificationBanner } from '../../components/NotificationBanner';
+import { SectionHeader } from '../../components/SectionHeader';
+import { Column } from '../../components/Stack';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { QUIET_HOURS_NOTICE } from '../../libs/alerts/deliveryTime';
+import { spacing } from '../../libs/theme/layout';
+import type { SavedEntry, SavedList } from '../../types/saved';
+import { EmptyIntroduction } from './EmptyIntroduction';
+import { SavedCard } from './SavedCard';
+
+/** A string is a section title. */
+type ListItem = string | SavedEntry;
+
+function createSection(title: string, entries: SavedEntry[]): ListItem[] {
+  return entries.length > 0 ? [title, ...entries] : [];
+}
+
+export function SavedProductList({ list }: { list: SavedList }) {
+  const navigation = useAppNavigation();
+  const entries = [...list.onOffer, ...list.watching];
+  const addAction = {
+    label: 'Add product',
+    onPress: () => navigation.navigate('AddProduct'),
+  };
+
+  return (
+    <List
+      data={[
+        ...createSection('On offer now', list.onOffer),
+        ...createSection('Watching', list.watching),
+      ]}
+      keyExtractor={item => (typeof item === 'string' ? item : item.itemNumber)}
+      getItemType={item => typeof item}
+      renderItem={({ item, index }) =>
+        typeof item === 'string' ? (
+          <SectionHeader
+            title={item}
+            action={index === 0 ? addAction : undefined}
+          />
+        ) : (
+          <SavedCard entry={item} />
+        )
+      }
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <NotificationBanner
+            hasAlertsOn={entries.some(entry => entry.alertsOn)}
+          />
+        </View>
+      }
+      ListEmptyComponent={<EmptyIntroduction action={addAction} />}
+      ListFooterComponent={
+        <Column gap="sm">
+          <View>
+            <Divider />
+            <ListRow
+              icon="time-outline"
+              title="Alert history"
+              onPress={() => navigation.navigate('AlertHistory')}
+            />
+            <Divider />
+          </View>
+          <Footnote>{QUIET_HOURS_NOTICE}</Footnote>
+        </Column>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+});
