@@ -1,4 +1,5 @@
 import { once } from 'es-toolkit';
+import { createProviderConfiguration } from '../retailer/account/providerConfiguration';
 
 /**
  * Jest's sandbox cannot import ES modules, so its environment loads this file
@@ -12,7 +13,11 @@ export const esmLoaders = {
     return initializeSqlite();
   }),
   loadPdfJs: once(() => import('pdfjs-dist/legacy/build/pdf.mjs')),
-  loadOidcProvider: once(() => import('oidc-provider')),
+  // oidc-provider rejects configuration objects that were created in the sandbox.
+  async createOidcProvider(issuer: string) {
+    const { default: Provider } = await import('oidc-provider');
+    return new Provider(issuer, createProviderConfiguration());
+  },
 };
 
 export type EsmLoaders = typeof esmLoaders;
