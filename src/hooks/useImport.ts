@@ -1,12 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { describeImportResult } from '../libs/imports/messages';
 import { summarizeReview } from '../libs/imports/review';
 import type { AppendOptions } from '../types/archive';
 import type { FileHandle } from '../types/device/files';
-import type { ImportReview, ReceiptDetails } from '../types/imports';
+import type { ImportReview } from '../types/imports';
 import type { Progress } from '../types/primitives';
 import { showSaveError, showToast } from './toastStore';
+import { useAppNavigation } from './useAppNavigation';
 import { useDevice } from './useDevice';
 import {
   addPendingFiles,
@@ -47,10 +48,27 @@ export function useChooseFiles() {
   return () => mutate();
 }
 
+export function useWarehouses() {
+  const { archive } = useServices();
+  return useQuery({
+    queryKey: ['import', 'warehouses'],
+    queryFn: archive.listWarehouses,
+    meta: { topics: ['archive'] },
+  });
+}
+
 export function useReviewText() {
   const { imports } = useServices();
   return useMutation({
     mutationFn: (text: string) => imports.reviewText(text),
+    onError: showReviewError,
+  });
+}
+
+export function useRecheckReview() {
+  const { imports } = useServices();
+  return useMutation({
+    mutationFn: (review: ImportReview) => imports.recheckReview(review),
     onError: showReviewError,
   });
 }
@@ -74,12 +92,6 @@ export function useImportReview(isPaused: boolean) {
       }),
     onError: showReviewError,
   });
-  const { mutate: applyDetails } = useMutation({
-    mutationFn: (change: { entryId: string; details: ReceiptDetails }) =>
-      imports.applyDetails(review, change.entryId, change.details),
-    onSuccess: updatedReview => setReview(updatedReview),
-    onError: showReviewError,
-  });
 
   useEffect(() => {
     if (hasPendingFiles && !isReading && !isPaused) {
@@ -99,7 +111,6 @@ export function useImportReview(isPaused: boolean) {
   return {
     review,
     setReview,
-    applyDetails,
     isReading,
     progress,
     cancelReading,
@@ -110,13 +121,19 @@ export type ImportSave = ReturnType<typeof useImportSave>;
 
 /** A save continues if the screen closes; `onSaved` is then not called. */
 export function useImportSave(onSaved: () => void) {
+  const navigation = useAppNavigation();
   const { imports } = useServices();
   const { progress, startRun, abortRun } = useTaskControl();
   const { mutate, isPending, error, reset } = useMutation({
     mutationFn: (review: ImportReview) =>
       imports.confirmReview(review, startRun()),
     onSuccess: result => showToast(describeImportResult(result)),
-    onError: showSaveError,
+    onError: saveError => {
+      // The screen itself shows the failure for as long as it is open.
+      if (!navigation.isFocused()) {
+        showSaveError(saveError);
+      }
+    },
   });
 
   return {

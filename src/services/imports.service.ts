@@ -3,17 +3,12 @@ import {
   createFileReview,
   isCompleteReceipt,
   listEntries,
-  mapEntries,
 } from '../libs/imports/review';
 import type { AppendOptions } from '../types/archive';
 import type { RestoreResult } from '../types/backup';
 import type { FileHandle, Files } from '../types/device/files';
 import type { PdfText } from '../types/device/pdfText';
-import type {
-  ImportResult,
-  ImportReview,
-  ReceiptDetails,
-} from '../types/imports';
+import type { ImportResult, ImportReview } from '../types/imports';
 import type { ArchiveService } from './archive.service';
 import type { BackupService } from './backup.service';
 import { markDuplicates } from './imports/duplicateCheck';
@@ -80,18 +75,9 @@ export function createImportsService({
     return markDuplicates(archive, [file]);
   }
 
-  /** With its details, a receipt may turn out to be a duplicate. */
-  function applyDetails(
-    review: ImportReview,
-    entryId: string,
-    details: ReceiptDetails,
-  ): Promise<ImportReview> {
-    const updatedReview = mapEntries(review, entry =>
-      entry.id === entryId
-        ? { ...entry, receipt: { ...entry.receipt, ...details } }
-        : entry,
-    );
-    return markDuplicates(archive, updatedReview);
+  /** Call after adding details: with them, a receipt may turn out to be a duplicate. */
+  function recheckReview(review: ImportReview): Promise<ImportReview> {
+    return markDuplicates(archive, review);
   }
 
   /**
@@ -138,5 +124,5 @@ export function createImportsService({
     };
   }
 
-  return { reviewFiles, reviewText, applyDetails, confirmReview };
+  return { reviewFiles, reviewText, recheckReview, confirmReview };
 }

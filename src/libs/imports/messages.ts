@@ -8,16 +8,14 @@ import { MAX_PDF_PAGE_COUNT, maxMegabytesByFormat } from './limits';
 
 export const LIMITS_TEXT = `A PDF can be up to ${maxMegabytesByFormat.pdf} MB, text up to ${maxMegabytesByFormat.text} MB, and a backup or history file up to ${maxMegabytesByFormat.json} MB.`;
 
-const PRINT_ADVICE =
-  "Open the receipt on the retailer's website and print it to PDF, or paste its text.";
-
 export const failureMessages: Record<
   ImportFailureReason,
   { cause: string; advice: string }
 > = {
   notReceipt: {
     cause: "It doesn't look like a warehouse receipt or a Haulbook backup.",
-    advice: PRINT_ADVICE,
+    advice:
+      "Open the receipt on the retailer's website and print it to PDF, or paste its text.",
   },
   noText: {
     cause: 'This PDF is a scan or a picture, with no text in it.',
@@ -26,7 +24,7 @@ export const failureMessages: Record<
   },
   noTotal: {
     cause: 'The receipt stops before its total.',
-    advice: 'Include every page, from the first item down to the total.',
+    advice: 'Include all of it, from the first item down to the total.',
   },
   onlineOrder: {
     cause: "This is an online order, and Haulbook doesn't read those.",
@@ -74,9 +72,15 @@ export const failureMessages: Record<
   },
 };
 
-export function describeFailure(reason: ImportFailureReason): string {
+function describeFailure(reason: ImportFailureReason): string {
   const { cause, advice } = failureMessages[reason];
   return `${cause} ${advice}`;
+}
+
+export function describePasteFailure(reason: ImportFailureReason): string {
+  return reason === 'notReceipt'
+    ? "Couldn't find a receipt in this text. Each item needs its number and its price, with the total below them."
+    : describeFailure(reason);
 }
 
 /** Why all or part of a file will be left out; null if all of it was read. */

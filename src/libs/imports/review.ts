@@ -3,6 +3,7 @@ import type {
   FileContents,
   FileReview,
   ImportReview,
+  ReceiptDetails,
   ReceiptReview,
 } from '../../types/imports';
 import type { NewReceipt, ParsedReceipt } from '../../types/receipt';
@@ -51,6 +52,18 @@ export function mapEntries(
   );
 }
 
+export function applyDetails(
+  review: ImportReview,
+  entryId: string,
+  details: ReceiptDetails,
+): ImportReview {
+  return mapEntries(review, entry =>
+    entry.id === entryId
+      ? { ...entry, receipt: { ...entry.receipt, ...details } }
+      : entry,
+  );
+}
+
 export function isDuplicateEntry({ status }: ReceiptReview): boolean {
   return status === 'stored' || status === 'repeated';
 }
@@ -66,6 +79,8 @@ function countFailures(file: FileReview): number {
       return 1;
   }
 }
+
+export type ReviewSummary = ReturnType<typeof summarizeReview>;
 
 export function summarizeReview(review: ImportReview) {
   const entries = listEntries(review);

@@ -1,6 +1,60 @@
-import { Header } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { useState } from 'react';
+import { useImportReview, useImportSave } from '../../hooks/useImport';
+import { usePendingFilesStore } from '../../hooks/useIncomingFiles';
+import type { ScreenProps } from '../../types/navigation';
+import { PasteStep } from './PasteStep';
+import { ReadingStep } from './ReadingStep';
+import { ReviewStep } from './ReviewStep';
+import { StartStep } from './StartStep';
 
-export function ImportScreen() {
-  return <Screen header={<Header title="Import" />}>{null}</Screen>;
+export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
+  /** Null unless the paste step is open or lies behind the review. */
+  const [pastedText, setPastedText] = useState<string | null>(null);
+  const save = useImportSave(finishImport);
+  const { review, setReview, isReading, progress, cancelReading } =
+    useImportReview(save.isSaving);
+
+  function finishImport() {
+    // Files that arrived during the save start the next review.
+    if (usePendingFilesStore.getState().files.length > 0) {
+      setReview([]);
+    } else if (route.params?.returnsToHome) {
+      navigation.popTo('Tabs', { screen: 'Home' });
+    } else {
+      navigation.popTo('Tabs', {
+        screen: 'Receipts',
+        params: { section: 'receipts' },
+      });
+    }
+  }
+
+  function discardReview() {
+    save.clearError();
+    setReview([]);
+  }
+
+  if (isReading) {
+    return <ReadingStep progress={progress} onCancel={cancelReading} />;
+  }
+  if (review.length > 0) {
+    return (
+      <ReviewStep
+        review={review}
+        save={save}
+        onChange={setReview}
+        onBack={discardReview}
+      />
+    );
+  }
+  if (pastedText !== null) {
+    return (
+      <PasteStep
+        text={pastedText}
+        onChangeText={setPastedText}
+        onReview={setReview}
+        onBack={() => setPastedText(null)}
+      />
+    );
+  }
+  return <StartStep onPaste={() => setPastedText('')} />;
 }

@@ -1,0 +1,52 @@
+import { chunk } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import type { ReviewSummary } from '../../libs/imports/review';
+import { formatInteger } from '../../libs/text';
+import type { ColorName } from '../../libs/theme/colors';
+import { spacing } from '../../libs/theme/layout';
+
+const COLUMN_COUNT = 2;
+
+export function BatchSummary({ summary }: { summary: ReviewSummary }) {
+  const figures: { label: string; count: number; color: ColorName }[] = [
+    { label: 'New', count: summary.newCount, color: 'ink' },
+    {
+      label: 'Already in archive',
+      count: summary.duplicateCount,
+      color: 'ink',
+    },
+    {
+      label: 'With warnings',
+      count: summary.warningCount,
+      color: 'accentText',
+    },
+    { label: 'Unreadable', count: summary.failureCount, color: 'error' },
+  ];
+  return (
+    <Card style={styles.card}>
+      {chunk(figures, COLUMN_COUNT).map((rowFigures, rowIndex) => (
+        <Row key={rowIndex} gap="md" align="flex-start">
+          {rowFigures.map(({ label, count, color }) => (
+            <Column key={label} accessible fill>
+              <Text
+                isNumeric
+                variant="title"
+                color={count > 0 ? color : 'secondaryText'}
+              >
+                {formatInteger(count)}
+              </Text>
+              <Text variant="caption">{label}</Text>
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginTop: spacing.lg, marginBottom: spacing.sm },
+});
