@@ -9,7 +9,7 @@ import notifee, {
   type Notification,
   type NotificationAndroid,
 } from '@notifee/react-native';
-import { escape, identity, noop, once } from 'es-toolkit';
+import { escape, identity, noop } from 'es-toolkit';
 import { Platform } from 'react-native';
 import { createBufferedEmitter } from '../libs/emitter';
 import { colorsByScheme } from '../libs/theme/colors';
@@ -128,13 +128,13 @@ async function showGroupSummary(): Promise<void> {
 /** Call it while the entry point loads: notifee requires its background handler by then. */
 export function createNotifications(): Notifications {
   const presses = createBufferedEmitter<ItemNumber>();
-  let lastPressedId: string | undefined;
+  const pressedIds = new Set<Notification['id']>();
 
-  // A launch press can arrive both as an event and as the initial notification.
+  // A launch press can arrive as an event, and repeatedly as the initial notification.
   function emitPress({ id, data }: Notification) {
     const itemNumber = itemNumberSchema.safeParse(data?.itemNumber);
-    if (itemNumber.success && id !== lastPressedId) {
-      lastPressedId = id;
+    if (itemNumber.success && !pressedIds.has(id)) {
+      pressedIds.add(id);
       presses.emit(itemNumber.data);
     }
   }
@@ -153,13 +153,13 @@ export function createNotifications(): Notifications {
   }
 
   // iOS queues the launch press as an event. Android can send it before JavaScript loads.
-  const emitLaunchPress = once(async () => {
+  async function emitLaunchPress() {
     const initial =
       Platform.OS === 'android' && (await notifee.getInitialNotification());
     if (initial) {
       emitPress(initial.notification);
     }
-  });
+  }
 
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);

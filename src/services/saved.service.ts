@@ -38,7 +38,7 @@ interface Dependencies {
   events: EventBus;
 }
 
-type NewSavedProduct = Pick<SavedProduct, 'itemNumber' | 'name'> &
+export type NewSavedProduct = Pick<SavedProduct, 'itemNumber' | 'name'> &
   Partial<SavedProduct>;
 
 export function createSavedService({

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { AlertToggle } from '../../components/AlertToggle';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { DealText } from '../../components/DealText';
 import { IconButton } from '../../components/IconButton';
 import { ProductRow } from '../../components/ProductRow';
 import { Column, Row } from '../../components/Stack';
@@ -11,7 +12,7 @@ import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../libs/dateFormat';
 import { toLocalDate } from '../../libs/dates';
 import { formatMoney } from '../../libs/money';
-import { formatDeal, formatOfferEnd } from '../../libs/offers/offerText';
+import { formatOfferEnd } from '../../libs/offers/offerText';
 import { isOfferValid } from '../../libs/offers/terms';
 import { formatRestrictions } from '../../libs/saved/restrictionText';
 import { joinDetails } from '../../libs/text';
@@ -38,24 +39,10 @@ function formatDetails(
 }
 
 function OfferSummary({ offer, today }: { offer: Offer; today: LocalDate }) {
-  const hasStarted = isOfferValid(offer, today);
-  return (
-    <>
-      <Text
-        isNumeric
-        variant="bodyStrong"
-        color={hasStarted ? 'saving' : 'ink'}
-        align="right"
-      >
-        {formatDeal(offer)}
-      </Text>
-      <Text variant="caption" align="right">
-        {hasStarted
-          ? formatOfferEnd(offer, today)
-          : `from ${formatDate(offer.validFrom, today)}`}
-      </Text>
-    </>
-  );
+  const caption = isOfferValid(offer, today)
+    ? formatOfferEnd(offer, today)
+    : `from ${formatDate(offer.validFrom, today)}`;
+  return <DealText offer={offer} caption={caption} />;
 }
 
 export function SavedCard({ entry }: { entry: SavedEntry }) {
