@@ -1,9 +1,13 @@
 import { upperFirst } from 'es-toolkit';
 import type {
   OfferComparison,
+  PriceEntry,
+  PricePoint,
   PriceSeries,
   PurchaseEntry,
+  ReceiptEntry,
 } from '../../types/item';
+import { formatFullDate } from '../dateFormat';
 import { formatMoney, formatRate } from '../money';
 import { formatCount, joinDetails } from '../text';
 import { MILLS_PER_CENT } from './series';
@@ -45,8 +49,7 @@ export function formatComparison(comparison: OfferComparison): string {
     : upperFirst(describeGap(comparison));
 }
 
-/** "2 bought · $4.00 instant savings"; empty for one unit at its shelf price. */
-export function formatPurchaseNotes(entry: PurchaseEntry): string {
+function formatPurchaseNotes(entry: PurchaseEntry): string {
   const { quantity, returnedQuantity, coupon, refund, rate } = entry;
   return joinDetails(
     rate && formatRate(rate),
@@ -59,4 +62,43 @@ export function formatPurchaseNotes(entry: PurchaseEntry): string {
         ? `${returnedQuantity} returned`
         : 'Returned'),
   );
+}
+
+const kindLabels: Record<ReceiptEntry['kind'], string> = {
+  purchase: '',
+  return: 'Return',
+  adjustment: 'Price adjustment',
+  fee: 'Fee',
+};
+
+/** "2 bought · After $4.00 off" or "Return"; empty for one unit at its shelf price. */
+export function formatEntryNotes(entry: PriceEntry | ReceiptEntry): string {
+  return 'paid' in entry ? formatPurchaseNotes(entry) : kindLabels[entry.kind];
+}
+
+/** Null for an entry without amounts. */
+export function formatEntryAmount(
+  entry: PriceEntry | ReceiptEntry,
+): string | null {
+  if ('paid' in entry) {
+    return formatMoney(entry.paid);
+  }
+  return 'total' in entry ? formatMoney(entry.total) : null;
+}
+
+/** The text form of the price chart. */
+export function describePriceChart(
+  points: PricePoint[],
+  unit: PriceSeries['unit'],
+  offerMills: number | null,
+): string {
+  const prices = points.map(
+    ({ date, mills }) =>
+      `${formatMills(mills, unit)} on ${formatFullDate(date)}`,
+  );
+  const offer =
+    offerMills === null
+      ? ''
+      : ` The offer is ${formatMills(offerMills, unit)}.`;
+  return `Prices paid, oldest first: ${prices.join('; ')}.${offer}`;
 }
