@@ -1,6 +1,10 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { xor } from 'es-toolkit';
+import { useCallback, useState } from 'react';
 import { showSaveError } from './toastStore';
 import { useServices } from './useServices';
+
+const INITIAL_ROW_LIMIT = 50;
 
 const meta = { topics: ['archive'] } as const;
 
@@ -19,6 +23,32 @@ export function useReceiptText(receiptId: string) {
     queryKey: ['archive', 'text', receiptId],
     queryFn: () => archive.getReceiptText(receiptId),
   });
+}
+
+/** The loaded part doubles on each `loadMore`, so scrolling to the end costs linear time. */
+export function useReceiptGroups() {
+  const { archive } = useServices();
+  const [foldedIds, setFoldedIds] = useState<string[]>([]);
+  const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
+  const query = useQuery({
+    queryKey: ['archive', 'groups', foldedIds, rowLimit],
+    queryFn: () => archive.listReceiptGroups(foldedIds, rowLimit),
+    placeholderData: keepPreviousData,
+    meta,
+  });
+
+  const toggleGroup = useCallback(
+    (warehouseId: string) => setFoldedIds(ids => xor(ids, [warehouseId])),
+    [],
+  );
+
+  function loadMore() {
+    if (query.data?.hasMore && !query.isPlaceholderData) {
+      setRowLimit(2 * rowLimit);
+    }
+  }
+
+  return { query, toggleGroup, loadMore };
 }
 
 interface HiddenChange {

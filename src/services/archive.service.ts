@@ -6,6 +6,7 @@ import {
   selectReceipt,
   selectReceiptText,
   selectStoredBarcodes,
+  selectWarehouseReceipts,
   updateHiddenFromTotals,
 } from '../database/archive/receipts';
 import { selectDuplicateCandidates } from '../database/archive/records';
@@ -28,6 +29,8 @@ import type {
   ArchiveEntry,
   ArchiveRecord,
   DuplicateCheck,
+  ReceiptGroup,
+  ReceiptGroupPage,
   WarehouseSummary,
 } from '../types/archive';
 import type { Clock, IdGenerator } from '../types/device/system';
@@ -199,6 +202,28 @@ export function createArchiveService({
     return selectWarehouses(database);
   }
 
+  /** The receipt list by warehouse, cut off after `limit` receipts. */
+  async function listReceiptGroups(
+    foldedWarehouseIds: string[],
+    limit: number,
+  ): Promise<ReceiptGroupPage> {
+    const groups: ReceiptGroup[] = [];
+    let remainingCount = limit;
+    for (const warehouse of await listWarehouses()) {
+      const { warehouseId, receiptCount } = warehouse;
+      const isFolded = foldedWarehouseIds.includes(warehouseId);
+      const receipts = isFolded
+        ? []
+        : await selectWarehouseReceipts(database, warehouseId, remainingCount);
+      groups.push({ ...warehouse, isFolded, receipts });
+      if (!isFolded && receiptCount > remainingCount) {
+        return { groups, hasMore: true };
+      }
+      remainingCount -= receipts.length;
+    }
+    return { groups, hasMore: false };
+  }
+
   async function countReceipts(): Promise<number> {
     return sumBy(await listWarehouses(), warehouse => warehouse.receiptCount);
   }
@@ -220,6 +245,7 @@ export function createArchiveService({
     getReceiptText,
     listReceipts,
     listWarehouses,
+    listReceiptGroups,
     countReceipts,
     setHiddenFromTotals,
   };

@@ -1,6 +1,7 @@
-import { mapValues } from 'es-toolkit';
+import { mapValues, noop } from 'es-toolkit';
 import { selectEntries } from '../database/archive/records';
 import { backupSections, backupTopics } from '../database/backupSections';
+import { forEachPage } from '../database/paging';
 import {
   BACKUP_CLOSING,
   serializeBackupOpening,
@@ -24,8 +25,6 @@ import type { CalendarService } from './calendar.service';
 import { createFileExporter } from './fileExport';
 import type { SettingsService } from './settings.service';
 import type { UsageService } from './usage.service';
-
-const RECEIPTS_PER_WRITE = 250;
 
 interface Dependencies {
   archive: ArchiveService;
@@ -123,18 +122,9 @@ export function createBackupService({
 
     const rowsBySection = await exportSections(database);
     await appendText(serializeBackupOpening(clock.getTime(), rowsBySection));
-    let lastKey: string | undefined = '';
-    while (lastKey !== undefined) {
-      const entries = await selectEntries(
-        database,
-        lastKey,
-        RECEIPTS_PER_WRITE,
-      );
-      if (entries.length > 0) {
-        await appendText(serializeBackupReceipts(entries, lastKey === ''));
-      }
-      lastKey = entries[RECEIPTS_PER_WRITE - 1]?.key;
-    }
+    await forEachPage(database, selectEntries, (entries, isFirstPage) =>
+      appendText(serializeBackupReceipts(entries, isFirstPage)),
+    );
     await appendText(BACKUP_CLOSING);
     return parts.join('');
   }
@@ -158,7 +148,8 @@ export function createBackupService({
       writeFile: async file => verifyBackup(file, await writeBackup(file)),
     });
     if (outcome === 'shared') {
-      await settings.setSetting('lastBackupAt', clock.getTime());
+      // The file is already shared; a full disk must not report it as failed.
+      await settings.setSetting('lastBackupAt', clock.getTime()).catch(noop);
       await usage.incrementCounter('backupsExported');
     }
     return outcome;

@@ -1,5 +1,41 @@
-export type CsvExportService = ReturnType<typeof createCsvExportService>;
+import { selectReceiptsAfter } from '../database/archive/receipts';
+import { forEachPage } from '../database/paging';
+import { serializeCsvHeader, serializeCsvReceipts } from '../libs/backup/csv';
+import type { FileHandle, Files, ShareSheet } from '../types/device/files';
+import type { Receipt } from '../types/receipt';
+import type { Database } from '../types/sql';
+import type { CalendarService } from './calendar.service';
+import { createFileExporter } from './fileExport';
 
-export function createCsvExportService(_dependencies: object) {
-  return {};
+interface Dependencies {
+  calendar: CalendarService;
+  database: Database;
+  files: Files;
+  shareSheet: ShareSheet;
+}
+
+export function createCsvExportService({
+  calendar,
+  database,
+  files,
+  shareSheet,
+}: Dependencies) {
+  const exportFile = createFileExporter({ files, shareSheet });
+
+  async function writeCsv(file: FileHandle): Promise<void> {
+    await files.appendText(file, serializeCsvHeader());
+    await forEachPage<Receipt>(database, selectReceiptsAfter, receipts =>
+      files.appendText(file, serializeCsvReceipts(receipts)),
+    );
+  }
+
+  function exportCsv(): Promise<'shared' | 'cancelled'> {
+    return exportFile({
+      name: `haulbook-purchases-${calendar.getToday()}.csv`,
+      mimeType: 'text/csv',
+      writeFile: writeCsv,
+    });
+  }
+
+  return { exportCsv };
 }

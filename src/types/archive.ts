@@ -105,3 +105,14 @@ export interface WarehouseSummary {
   receiptCount: number;
   lastPurchaseDate: LocalDate;
 }
+
+export interface ReceiptGroup extends WarehouseSummary {
+  isFolded: boolean;
+  /** Newest first. Empty when folded, and incomplete in the last group of a partial list. */
+  receipts: ReceiptSummary[];
+}
+
+export interface ReceiptGroupPage {
+  groups: ReceiptGroup[];
+  hasMore: boolean;
+}

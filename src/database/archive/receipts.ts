@@ -56,6 +56,34 @@ export function selectAllReceipts(sql: SqlExecutor): Promise<Receipt[]> {
   return selectReceipts(sql, NEWEST_FIRST, []);
 }
 
+/** Up to `limit` receipts, oldest first, starting after `previous`. */
+export function selectReceiptsAfter(
+  sql: SqlExecutor,
+  previous: Pick<Receipt, 'purchaseDate' | 'key'> | undefined,
+  limit: number,
+): Promise<Receipt[]> {
+  // The inner query sorts keys only, so that no skipped receipt is assembled.
+  return selectReceipts(
+    sql,
+    `WHERE id IN (SELECT id FROM receipts WHERE (purchase_date, key) > (?, ?)
+                  ORDER BY purchase_date, key LIMIT ?)
+     ORDER BY purchase_date, key`,
+    [previous?.purchaseDate ?? '', previous?.key ?? '', limit],
+  );
+}
+
+export function selectWarehouseReceipts(
+  sql: SqlExecutor,
+  warehouseId: string,
+  limit: number,
+): Promise<ReceiptSummary[]> {
+  return selectReceiptSummaries(
+    sql,
+    `WHERE warehouse_id = ? ${NEWEST_FIRST} LIMIT ?`,
+    [warehouseId, limit],
+  );
+}
+
 export async function selectReceiptText(
   sql: SqlExecutor,
   receiptId: string,

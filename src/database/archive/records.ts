@@ -83,10 +83,10 @@ export function selectRecordsOfItems(
   );
 }
 
-/** Up to `limit` entries in key order, starting after `afterKey`. */
+/** Up to `limit` entries in key order, starting after `previous`. */
 export function selectEntries(
   sql: SqlExecutor,
-  afterKey: string,
+  previous: ArchiveEntry | undefined,
   limit: number,
 ): Promise<ArchiveEntry[]> {
   return selectJson(
@@ -94,6 +94,6 @@ export function selectEntries(
     `SELECT json_object(${createRecordFields()},
        'sourceText', (SELECT text FROM receipt_texts WHERE receipt_id = receipts.id)) AS json
      FROM receipts WHERE key > ? ORDER BY key LIMIT ?`,
-    [afterKey, limit],
+    [previous?.key ?? '', limit],
   );
 }

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, uniqBy } from 'es-toolkit';
 import { z, type ZodType } from 'zod';
 import {
   itemFactSchema,
@@ -35,7 +35,7 @@ const entrySchema: ZodType<ArchiveEntry> = newReceiptSchema
     key: z.string(),
     hiddenFromTotals: z.boolean(),
     importedAt: timestampSchema,
-    receiptFacts: z.array(receiptFactSchema),
+    receiptFacts: z.array(receiptFactSchema).refine(facts => uniqBy(facts, fact => `${fact.field}=${fact.value}`).length === facts.length),
     itemFacts: z.array(itemFactSchema),
   })
   .refine(
