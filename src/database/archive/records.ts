@@ -6,7 +6,7 @@ import type { SqlExecutor, SqlValue } from '../../types/sql';
 // Receipts are assembled as JSON in SQLite: one string per receipt crosses the
 // native boundary much faster than one row object per line.
 
-const RATE_JSON = `iif(rate_mills IS NULL, NULL,
+export const RATE_JSON = `iif(rate_mills IS NULL, NULL,
   json_object('mills', rate_mills, 'unit', rate_unit))`;
 
 /** `json_object` arguments for a ParsedLine. */

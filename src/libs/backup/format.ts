@@ -35,7 +35,13 @@ const entrySchema: ZodType<ArchiveEntry> = newReceiptSchema
     key: z.string(),
     hiddenFromTotals: z.boolean(),
     importedAt: timestampSchema,
-    receiptFacts: z.array(receiptFactSchema).refine(facts => uniqBy(facts, fact => `${fact.field}=${fact.value}`).length === facts.length),
+    receiptFacts: z
+      .array(receiptFactSchema)
+      .refine(
+        facts =>
+          uniqBy(facts, fact => `${fact.field}=${fact.value}`).length ===
+          facts.length,
+      ),
     itemFacts: z.array(itemFactSchema),
   })
   .refine(

@@ -40,10 +40,7 @@ interface Props {
 }
 
 /** Uses gesture-handler's Pressable, whose press is cancelled when a swipe starts. */
-function SwipeableRow({
-  receipt,
-  onToggleHidden,
-}: Props) {
+function SwipeableRow({ receipt, onToggleHidden }: Props) {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const swipeable = useRef<SwipeableMethods>(null);

@@ -125,14 +125,21 @@ describe('a JSON duplicate of a PDF', () => {
     warehouseName: 'SAMPLETOWN',
     barcode: '2101',
     lines: [
-      buildLine({ name: 'XQZ 2L', quantity: 2, unitPrice: 1599, department: 13 }),
+      buildLine({
+        name: 'XQZ 2L',
+        quantity: 2,
+        unitPrice: 1599,
+        department: 13,
+      }),
     ],
   };
 
   test('leaves the stored line unchanged and gives it a category', async () => {
     const [receipt] = await (await createArchive(pdf, json)).listReceipts();
 
-    expect(receipt.lines).toMatchObject([{ ...pdf.lines[0], category: 'pantry' }]);
+    expect(receipt.lines).toMatchObject([
+      { ...pdf.lines[0], category: 'pantry' },
+    ]);
   });
 
   test('adds the barcode and the warehouse name', async () => {
@@ -144,7 +151,11 @@ describe('a JSON duplicate of a PDF', () => {
   });
 
   test('makes its barcode count as stored', async () => {
-    const archive = await createArchive(pdf, json, buildReceipt({ barcode: '2102' }));
+    const archive = await createArchive(
+      pdf,
+      json,
+      buildReceipt({ barcode: '2102' }),
+    );
 
     expect(await archive.findStoredBarcodes(['2101', '2102', '2103'])).toEqual(
       new Set(['2101', '2102']),
@@ -163,19 +174,24 @@ describe('a JSON duplicate of a PDF', () => {
   test('adds no fact when imported again', async () => {
     const { services } = await createAppWithReceipts(pdf, json, json, pdf);
 
-    expect(await services.database.selectAll('SELECT * FROM item_facts')).toHaveLength(1);
+    expect(
+      await services.database.selectAll('SELECT * FROM item_facts'),
+    ).toHaveLength(1);
   });
 
   test.each([
     ['before', [{ ...pdf, itemsSoldCount: null }, json]],
     ['after', [json, { ...pdf, itemsSoldCount: null }]],
-  ])('overrules a copy without an items-sold count imported %s it', async (_, receipts) => {
-    const app = await createAppWithReceipts(...receipts);
+  ])(
+    'overrules a copy without an items-sold count imported %s it',
+    async (_, receipts) => {
+      const app = await createAppWithReceipts(...receipts);
 
-    expect((await selectDerivedRows(app)).shelfPrices).toMatchObject([
-      { unit_price: 1599 },
-    ]);
-  });
+      expect((await selectDerivedRows(app)).shelfPrices).toMatchObject([
+        { unit_price: 1599 },
+      ]);
+    },
+  );
 });
 
 describe('findDuplicates', () => {
@@ -197,7 +213,9 @@ describe('findDuplicates', () => {
     const text = { ...stored, warehouseId: null, transactionNumber: null };
     const archive = await createArchive(stored);
 
-    expect(await archive.findDuplicates([text])).toMatchObject([{ status: 'stored' }]);
+    expect(await archive.findDuplicates([text])).toMatchObject([
+      { status: 'stored' },
+    ]);
   });
 });
 
@@ -205,27 +223,43 @@ describe('listReceiptGroups', () => {
   const mapleFalls = { warehouseId: '1902', warehouseName: 'MAPLE FALLS' };
   const receipts = [
     buildReceipt({ total: 1, purchaseDate: '2026-11-01' }),
-    buildReceipt({ total: 2, purchaseTime: '18:00', warehouseName: 'Sampletown' }),
+    buildReceipt({
+      total: 2,
+      purchaseTime: '18:00',
+      warehouseName: 'Sampletown',
+    }),
     buildReceipt({ total: 3, purchaseTime: '09:00' }),
     buildReceipt({ total: 4, purchaseDate: '2027-01-02', ...mapleFalls }),
   ];
 
   async function listTotals(foldedIds, limit) {
     const archive = await createArchive(receipts);
-    const { groups, hasMore } = await archive.listReceiptGroups(foldedIds, limit);
+    const { groups, hasMore } = await archive.listReceiptGroups(
+      foldedIds,
+      limit,
+    );
     const totals = groups.map(group => group.receipts.map(row => row.total));
     return { totals, hasMore };
   }
 
   test('groups by warehouse number, newest first', async () => {
-    expect(await listTotals([], 4)).toEqual({ totals: [[4], [2, 3, 1]], hasMore: false });
+    expect(await listTotals([], 4)).toEqual({
+      totals: [[4], [2, 3, 1]],
+      hasMore: false,
+    });
   });
 
   test('stops at the limit', async () => {
-    expect(await listTotals([], 2)).toEqual({ totals: [[4], [2]], hasMore: true });
+    expect(await listTotals([], 2)).toEqual({
+      totals: [[4], [2]],
+      hasMore: true,
+    });
   });
 
   test('does not count a folded group against the limit', async () => {
-    expect(await listTotals(['1902'], 3)).toEqual({ totals: [[], [2, 3, 1]], hasMore: false });
+    expect(await listTotals(['1902'], 3)).toEqual({
+      totals: [[], [2, 3, 1]],
+      hasMore: false,
+    });
   });
 });

@@ -40,7 +40,9 @@ describe.each(['ON', 'OFF'])('with recursive_triggers %s', setting => {
     test('refuses UPDATE of every column but the hide flag', async () => {
       const columns = await listColumns(table);
 
-      for (const column of columns.filter(name => name !== 'hidden_from_totals')) {
+      for (const column of columns.filter(
+        name => name !== 'hidden_from_totals',
+      )) {
         await expectRefusal(`UPDATE ${table} SET ${column} = ${column}`);
       }
     });

@@ -16,7 +16,11 @@ test('a backup is shared as a dated, versioned JSON file', async () => {
 
   const json = await exportBackupJson(app);
 
-  expect(json).toMatchObject({ format: 'haulbook-backup', version: 1, receipts: [] });
+  expect(json).toMatchObject({
+    format: 'haulbook-backup',
+    version: 1,
+    receipts: [],
+  });
   expect(getLastSharedFile(app)).toMatchObject({
     name: 'haulbook-backup-2027-01-07.json',
     mimeType: 'application/json',
@@ -74,14 +78,22 @@ test('the shared file stays readable until the next export replaces it', async (
 
 test.each([
   ['reads back incomplete', 'readText', async () => '{}', 'differs'],
-  ['cannot be written', 'appendText', () => Promise.reject(new Error('ENOSPC')), 'ENOSPC'],
-])('a file that %s is deleted and not shared', async (_, method, implementation, message) => {
-  const app = await createAppWithReceipts(buildReceipt());
-  app.device.files[method] = implementation;
+  [
+    'cannot be written',
+    'appendText',
+    () => Promise.reject(new Error('ENOSPC')),
+    'ENOSPC',
+  ],
+])(
+  'a file that %s is deleted and not shared',
+  async (_, method, implementation, message) => {
+    const app = await createAppWithReceipts(buildReceipt());
+    app.device.files[method] = implementation;
 
-  await expect(app.services.backup.exportBackup()).rejects.toThrow(message);
+    await expect(app.services.backup.exportBackup()).rejects.toThrow(message);
 
-  expect(getLastSharedFile(app)).toBeUndefined();
-  expect(app.device.files.countFiles()).toBe(0);
-  expect(await getLastBackupAt(app)).toBeNull();
-});
+    expect(getLastSharedFile(app)).toBeUndefined();
+    expect(app.device.files.countFiles()).toBe(0);
+    expect(await getLastBackupAt(app)).toBeNull();
+  },
+);

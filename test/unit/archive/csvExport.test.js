@@ -11,7 +11,9 @@ async function exportRows(receipts) {
 }
 
 async function exportName(name) {
-  const [row] = await exportRows(buildReceipt({ lines: [buildLine({ name })] }));
+  const [row] = await exportRows(
+    buildReceipt({ lines: [buildLine({ name })] }),
+  );
   return row.name;
 }
 
@@ -33,26 +35,34 @@ test('each line is a row with its receipt and category', async () => {
 });
 
 test('a negative amount stays a number', async () => {
-  const [row] = await exportRows(buildReceipt({ lines: [buildCoupon('123456', 325)] }));
+  const [row] = await exportRows(
+    buildReceipt({ lines: [buildCoupon('123456', 325)] }),
+  );
 
   expect(row.line_total).toBe('-3.25');
 });
 
-test.each(['=1+1', '+1', '-2.50 READER', '@SUM(A1)', '\t=1', '  =1', '=1\n+1', '＝1'])(
-  'the name %j cannot become a formula',
-  async name => {
-    expect(await exportName(name)).toBe(`'${name}`);
-  },
-);
+test.each([
+  '=1+1',
+  '+1',
+  '-2.50 READER',
+  '@SUM(A1)',
+  '\t=1',
+  '  =1',
+  '=1\n+1',
+  '＝1',
+])('the name %j cannot become a formula', async name => {
+  expect(await exportName(name)).toBe(`'${name}`);
+});
 
 test('a name keeps its commas, quotes and accents', async () => {
   expect(await exportName('Crème, 12" pie')).toBe('Crème, 12" pie');
 });
 
 test('a receipt without lines still has a row', async () => {
-  expect(await exportRows(buildReceipt({ lines: [], total: 501 }))).toMatchObject([
-    { receipt_total: '5.01', item_number: '' },
-  ]);
+  expect(
+    await exportRows(buildReceipt({ lines: [], total: 501 })),
+  ).toMatchObject([{ receipt_total: '5.01', item_number: '' }]);
 });
 
 test('an export of several chunks holds each receipt once, oldest first', async () => {

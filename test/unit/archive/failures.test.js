@@ -72,7 +72,9 @@ describe.each([
   let before, after, outcomes;
 
   beforeAll(async () => {
-    ({ before, after, outcomes } = await injectFailures(await createOperation()));
+    ({ before, after, outcomes } = await injectFailures(
+      await createOperation(),
+    ));
   });
 
   test('leaves the archive as it was before or as it is after', () => {
@@ -118,7 +120,9 @@ describe('a full disk', () => {
     const { services } = await appendOnFullDisk(confirmed);
 
     expect(await services.archive.listReceipts()).toHaveLength(1);
-    expect(await services.database.selectAll('SELECT * FROM line_items')).toHaveLength(1);
+    expect(
+      await services.database.selectAll('SELECT * FROM line_items'),
+    ).toHaveLength(1);
   });
 
   test('does not start the Plus preview', async () => {

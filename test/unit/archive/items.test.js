@@ -57,7 +57,9 @@ test('a fully returned item keeps its purchase and stays matchable', async () =>
 });
 
 test('a return at a lower price still returns the unit', async () => {
-  expect((await deriveItem(buildReceipt(), buildReturn(1199))).is_returned).toBe(1);
+  expect(
+    (await deriveItem(buildReceipt(), buildReturn(1199))).is_returned,
+  ).toBe(1);
 });
 
 test('returning one of two hidden units is not a full return', async () => {
@@ -81,7 +83,9 @@ test.each([
   ['a membership', { department: 95 }],
   ['an item that was only returned', { lineTotal: -1499 }],
 ])('%s is not matchable', async (_, overrides) => {
-  const item = await deriveItem(buildReceipt({ lines: [buildLine(overrides)] }));
+  const item = await deriveItem(
+    buildReceipt({ lines: [buildLine(overrides)] }),
+  );
 
   expect(item.is_matchable).toBe(0);
 });

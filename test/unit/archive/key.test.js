@@ -49,8 +49,14 @@ describe('isSameReceipt', () => {
     ['has no transaction number', unnumbered],
     ['has no warehouse', { ...receipt, warehouseId: null }],
     ['has no time', { ...unnumbered, purchaseTime: null }],
-    ['lists a $0 line too', { ...unnumbered, lines: [freeSample, ...receipt.lines] }],
-    ['has the same key parts and another time', { ...receipt, purchaseTime: '09:00' }],
+    [
+      'lists a $0 line too',
+      { ...unnumbered, lines: [freeSample, ...receipt.lines] },
+    ],
+    [
+      'has the same key parts and another time',
+      { ...receipt, purchaseTime: '09:00' },
+    ],
     ['has the same key parts and fewer lines', { ...receipt, lines: [milk] }],
   ])('accepts a copy that %s', (_, copy) => {
     expect(isSameReceipt(receipt, copy)).toBe(true);
@@ -60,7 +66,10 @@ describe('isSameReceipt', () => {
   test.each([
     ['warehouse', { ...unnumbered, warehouseId: '1902' }],
     ['time', { ...unnumbered, purchaseTime: '09:00' }],
-    ['transaction number', { ...receipt, warehouseId: null, transactionNumber: '304' }],
+    [
+      'transaction number',
+      { ...receipt, warehouseId: null, transactionNumber: '304' },
+    ],
     ['date', { ...unnumbered, purchaseDate: '2026-12-29' }],
     ['total', { ...unnumbered, total: 1849 }],
     ['basket', { ...unnumbered, lines: [buildLine({ unitPrice: 1848 })] }],

@@ -15,7 +15,8 @@ const reversedCoupon = { ...coupon, lineTotal: 300 };
 const fee = buildLine({ kind: 'fee', itemNumber: '4469', unitPrice: 200 });
 
 describe('listPaidLines', () => {
-  const listPaidTotals = lines => listPaidLines(lines).map(row => row.paidTotal);
+  const listPaidTotals = lines =>
+    listPaidLines(lines).map(row => row.paidTotal);
 
   test.each([
     ['one row', [buildLine({ quantity: 2 }), buildCoupon('123456', 600)]],
@@ -41,7 +42,9 @@ describe('listPaidLines', () => {
   });
 
   test('splits a shared coupon without losing a cent', () => {
-    const packages = [1000, 2000, 3000].map(unitPrice => buildLine({ unitPrice }));
+    const packages = [1000, 2000, 3000].map(unitPrice =>
+      buildLine({ unitPrice }),
+    );
 
     expect(listPaidTotals([...packages, buildCoupon('123456', 100)])).toEqual([
       967, 1967, 2966,
@@ -62,8 +65,16 @@ describe('listPaidLines', () => {
 describe('hasHiddenQuantities', () => {
   test.each([
     [true, 'the count exceeds the units', { itemsSoldCount: 2 }],
-    [true, 'a return counts more units', { itemsSoldCount: -2, lines: [returned] }],
-    [true, 'only a fee and a coupon make up the count', { itemsSoldCount: 3, lines: [product, coupon, fee] }],
+    [
+      true,
+      'a return counts more units',
+      { itemsSoldCount: -2, lines: [returned] },
+    ],
+    [
+      true,
+      'only a fee and a coupon make up the count',
+      { itemsSoldCount: 3, lines: [product, coupon, fee] },
+    ],
     [false, 'the count equals the units', { itemsSoldCount: 1 }],
     [false, 'no count is printed', { itemsSoldCount: null }],
     [false, 'the source is JSON', { itemsSoldCount: 2, source: 'json' }],
@@ -77,7 +88,11 @@ describe('isWeighed', () => {
 
   test.each([
     [true, 'a printed short meat number', steak],
-    [true, 'a rate per pound', { ...product, rate: { mills: 8990, unit: 'lb' } }],
+    [
+      true,
+      'a rate per pound',
+      { ...product, rate: { mills: 8990, unit: 'lb' } },
+    ],
     [false, 'a long meat number', { ...steak, itemNumber: '290011' }],
     [false, 'a stated department without a rate', { ...steak, department: 61 }],
     [false, 'a short dairy number', { ...steak, name: 'WHOLE MILK' }],
@@ -108,8 +123,14 @@ test.each([
 });
 
 test.each([
-  [{ type: 'subtotalMismatch', lineSum: 900 }, 'The lines add up to $9.00, but the subtotal says $10.00.'],
-  [{ type: 'totalMismatch' }, 'Subtotal plus tax comes to $10.50, but the total says $12.00.'],
+  [
+    { type: 'subtotalMismatch', lineSum: 900 },
+    'The lines add up to $9.00, but the subtotal says $10.00.',
+  ],
+  [
+    { type: 'totalMismatch' },
+    'Subtotal plus tax comes to $10.50, but the total says $12.00.',
+  ],
   [{ type: 'unparsedRows', rowCount: 2 }, "2 rows couldn't be read."],
 ])('describeWarning explains %j', (warning, expected) => {
   const amounts = { subtotal: 1000, tax: 50, total: 1200 };

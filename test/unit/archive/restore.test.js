@@ -52,17 +52,23 @@ describe('export then restore', () => {
   test('keeps any characters in names and texts', async () => {
     const texts = [
       ...fc.sample(fc.string({ unit: 'binary' }), { seed: 5, numRuns: 30 }),
-      ...['007', 'null', '{"a": 1}', "'\"\\", '\u2028\t\r\n', 'a\0b'],
+      ...['007', 'null', '{"a": 1}', '\'"\\', '\u2028\t\r\n', 'a\0b'],
     ];
     const receipts = texts.map((text, total) =>
-      buildReceipt({ total, sourceText: text, lines: [buildLine({ name: text })] }),
+      buildReceipt({
+        total,
+        sourceText: text,
+        lines: [buildLine({ name: text })],
+      }),
     );
     const target = await createAppWithReceipts();
 
     await restoreBackupJson(target, await createBackupJson(receipts));
 
     const restored = (await exportBackupJson(target)).receipts;
-    expect(restored.sort((first, second) => first.total - second.total)).toMatchObject(receipts);
+    expect(
+      restored.sort((first, second) => first.total - second.total),
+    ).toMatchObject(receipts);
   });
 
   test('keeps the keys of receipts that differ only in their time', async () => {
@@ -95,7 +101,10 @@ describe('a restore', () => {
   test("merges another phone's receipts by key", async () => {
     const app = await createAppWithReceipts(shared);
 
-    const result = await restoreBackupJson(app, await createBackupJson(shared, other));
+    const result = await restoreBackupJson(
+      app,
+      await createBackupJson(shared, other),
+    );
 
     expect(result).toMatchObject({ addedCount: 1, duplicateCount: 1 });
     expect(await app.services.archive.listReceipts()).toMatchObject([
@@ -112,7 +121,9 @@ describe('a restore', () => {
 
     await restoreBackupJson(app, json);
 
-    expect((await app.services.archive.getReceipt(id)).hiddenFromTotals).toBe(true);
+    expect((await app.services.archive.getReceipt(id)).hiddenFromTotals).toBe(
+      true,
+    );
   });
 
   test('starts the Plus preview on a fresh install', async () => {
@@ -120,7 +131,9 @@ describe('a restore', () => {
 
     await restoreBackupJson(app, await createBackupJson(shared));
 
-    expect((await app.services.entitlement.getEntitlement()).status).toBe('preview');
+    expect((await app.services.entitlement.getEntitlement()).status).toBe(
+      'preview',
+    );
   });
 
   test('is completed by a second one after an abort', async () => {
