@@ -22,6 +22,7 @@ import { formatCount, joinDetails } from '../../libs/text';
 import type { Offer } from '../../types/offer';
 import type { ItemNumber, LocalDate } from '../../types/primitives';
 import type { PurchaseSummary, SearchProduct } from '../../types/search';
+import { HighlightedName } from './HighlightedName';
 
 interface Props {
   product: SearchProduct;

@@ -52,7 +52,11 @@ function Results({ results }: { results: SearchResults }) {
   return (
     <>
       <Column gap="xs" style={styles.filters}>
-        <Chips options={options} value={filter} onChange={setSelectedFilter} />
+        <Chips<SearchFilter>
+          options={options}
+          value={filter}
+          onChange={setSelectedFilter}
+        />
         {results.fallbackQuery !== null && (
           <Text variant="caption" aria-live="polite">
             Showing results for "{results.fallbackQuery}"
