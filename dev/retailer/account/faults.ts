@@ -41,6 +41,8 @@ export const faultHandlers: Record<
   drop: response => response.destroy(),
 };
 
+export type FaultSchedule = ReturnType<typeof createFaultSchedule>;
+
 export function createFaultSchedule() {
   let rule: FaultRule | null = null;
   let matchCount = 0;
@@ -62,5 +64,5 @@ export function createFaultSchedule() {
     return isDue ? fault : null;
   }
 
-  return { setRule, takeFault };
+  return { getRule: () => rule, setRule, takeFault };
 }

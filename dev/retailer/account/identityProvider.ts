@@ -4,10 +4,7 @@ import type { InteractionResults } from 'oidc-provider';
 import type { Clock } from '../../../src/types/device/system';
 import type { Timestamp } from '../../../src/types/primitives';
 import type { EsmLoaders } from '../../node/esmLoaders';
-import {
-  createProviderConfiguration,
-  ID_TOKEN_TTL_SECONDS,
-} from './providerConfiguration';
+import { ID_TOKEN_TTL_SECONDS } from './providerConfiguration';
 import { CLIENT_ID, OAUTH_PATH, SIGN_IN_PATH, TEST_LOGIN } from './settings';
 import { renderSignInPage } from './signInPage';
 
@@ -18,6 +15,8 @@ export interface IdentityProviderOptions {
   loaders: EsmLoaders;
   origin: string;
 }
+
+export type IdentityProvider = ReturnType<typeof createIdentityProvider>;
 
 export function createIdentityProvider({
   clock,
@@ -30,11 +29,7 @@ export function createIdentityProvider({
 
   // Loaded on first use, because most tests never sign in.
   const getProvider = once(async () => {
-    const { default: Provider } = await loaders.loadOidcProvider();
-    const provider = new Provider(
-      `${origin}${OAUTH_PATH}`,
-      createProviderConfiguration(),
-    );
+    const provider = await loaders.createOidcProvider(`${origin}${OAUTH_PATH}`);
     provider.on('grant.success', context => {
       const { id_token: idToken } = context.body as { id_token: string };
       const expiresAt = clock.getTime() + ID_TOKEN_TTL_SECONDS * 1000;
