@@ -1,6 +1,59 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { CatalogBanner } from '../../components/CatalogBanner';
+import { CatalogView } from '../../components/CatalogView';
 import { TabHeader } from '../../components/Header';
+import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { Column } from '../../components/Stack';
+import { UnderlineTabs } from '../../components/UnderlineTabs';
+import { useOffers } from '../../hooks/useOffers';
+import { spacing } from '../../libs/theme/layout';
+import type { Channel } from '../../types/offer';
+import { OfferListSection } from './OfferListSection';
+
+const channels = [
+  { value: 'warehouse', label: 'Warehouse' },
+  { value: 'online', label: 'Online' },
+  { value: 'weekly', label: 'Weekly' },
+] as const;
 
 export function OffersScreen() {
-  return <Screen header={<TabHeader title="Offers" />}>{null}</Screen>;
+  const [channel, setChannel] = useState<Channel>('warehouse');
+  const [query, setQuery] = useState('');
+  const offersQuery = useOffers(channel);
+  return (
+    <Screen header={<TabHeader title="Offers" />}>
+      <UnderlineTabs<Channel>
+        options={channels}
+        value={channel}
+        onChange={setChannel}
+      />
+      <CatalogView>
+        {status => (
+          <>
+            <Column gap="md" style={styles.controls}>
+              <SearchField value={query} onChange={setQuery} />
+              {query === '' && <CatalogBanner status={status} />}
+            </Column>
+            <QueryView query={offersQuery}>
+              {list => (
+                <OfferListSection
+                  channel={channel}
+                  query={query.trim()}
+                  list={list}
+                  fetchedAt={status.fetchedAt}
+                />
+              )}
+            </QueryView>
+          </>
+        )}
+      </CatalogView>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { padding: spacing.lg, paddingBottom: spacing.sm },
+});

@@ -1,0 +1,95 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import { CatalogCaption } from '../../components/CatalogCaption';
+import { Divider } from '../../components/Divider';
+import { EmptyState } from '../../components/EmptyState';
+import { Footnote } from '../../components/Footnote';
+import { List } from '../../components/List';
+import { LockedList } from '../../components/LockedList';
+import { OfferRow } from '../../components/OfferRow';
+import { Column } from '../../components/Stack';
+import { useOfferSearch } from '../../hooks/useSearch';
+import { AVAILABILITY_DISCLAIMER } from '../../libs/disclaimers';
+import { formatCount } from '../../libs/text';
+import { spacing } from '../../libs/theme/layout';
+import type { Channel, OfferList, OfferListEntry } from '../../types/offer';
+import type { Timestamp } from '../../types/primitives';
+import { NoOffers } from './NoOffers';
+
+interface Props {
+  channel: Channel;
+  query: string;
+  list: OfferList;
+  fetchedAt: Timestamp;
+}
+
+/** The entries that `query` finds, best first. Null for a blank `query`. */
+function useFoundEntries(entries: OfferListEntry[], query: string) {
+  const offerIds = useOfferSearch(query).data;
+  return useMemo(() => {
+    if (!offerIds) {
+      return null;
+    }
+    const entriesById = new Map(entries.map(entry => [entry.offer.id, entry]));
+    return offerIds.flatMap(id => entriesById.get(id) ?? []);
+  }, [entries, offerIds]);
+}
+
+export function OfferListSection({ channel, query, list, fetchedAt }: Props) {
+  const { entries, lockedCount } = list;
+  const results = useFoundEntries(entries, query);
+  const listRef = useRef<FlashListRef<OfferListEntry>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToTop();
+  }, [channel, query]);
+
+  if (entries.length === 0) {
+    return <NoOffers channel={channel} fetchedAt={fetchedAt} />;
+  }
+  if (results?.length === 0 && lockedCount === 0) {
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={`No ${channel} offers found`}
+        message="Try another tab, a shorter name or the item number."
+      />
+    );
+  }
+  const countText = results
+    ? formatCount(results.length, 'result')
+    : formatCount(entries.length + lockedCount, 'offer');
+  return (
+    <List
+      ref={listRef}
+      data={results ?? entries}
+      keyExtractor={entry => entry.offer.id}
+      keyboardDismissMode="on-drag"
+      renderItem={({ item }) => <OfferRow {...item} />}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={
+        <CatalogCaption countText={countText} fetchedAt={fetchedAt} />
+      }
+      ListFooterComponent={
+        <>
+          {lockedCount > 0 && (
+            <LockedList
+              title={formatCount(lockedCount, 'more offer')}
+              message={`${
+                results ? 'Search' : 'See'
+              } the whole catalog with Plus.`}
+            />
+          )}
+          <Column style={styles.footnote}>
+            <Footnote>{AVAILABILITY_DISCLAIMER}</Footnote>
+          </Column>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footnote: { paddingTop: spacing.lg },
+});
