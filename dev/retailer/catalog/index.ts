@@ -1,5 +1,6 @@
 import { EventEmitter, once } from 'node:events';
 import type { IncomingHttpHeaders } from 'node:http';
+import { setTimeout } from 'node:timers';
 import { noop } from 'es-toolkit';
 import { Router, type Response } from 'express';
 import { z } from 'zod';
