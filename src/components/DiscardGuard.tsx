@@ -4,8 +4,7 @@ import {
 } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { Button } from './Button';
-import { Dialog } from './Dialog';
+import { DiscardDialog } from './DiscardDialog';
 
 /** Asks before the screen closes while it holds unsaved input. */
 export function DiscardGuard({
@@ -24,20 +23,12 @@ export function DiscardGuard({
   }
   const closeDialog = () => setBlockedAction(undefined);
   return (
-    <Dialog
-      title="Discard what you entered?"
-      message="It hasn't been saved yet."
-      onDismiss={closeDialog}
-    >
-      <Button label="Keep editing" onPress={closeDialog} />
-      <Button
-        variant="outlined"
-        label="Discard"
-        onPress={() => {
-          closeDialog();
-          navigation.dispatch(blockedAction);
-        }}
-      />
-    </Dialog>
+    <DiscardDialog
+      onKeep={closeDialog}
+      onDiscard={() => {
+        closeDialog();
+        navigation.dispatch(blockedAction);
+      }}
+    />
   );
 }
