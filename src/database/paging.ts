@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '../types/sql';
 
-const PAGE_SIZE = 250;
+/** About 100 KB of exported text, which the phone encodes on the JavaScript thread. */
+const PAGE_SIZE = 25;
 
 /** A keyset query: up to `limit` rows after `previous`, or from the start. */
 type SelectPage<Row> = (

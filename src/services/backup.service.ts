@@ -2,6 +2,7 @@ import { mapValues, noop } from 'es-toolkit';
 import { selectEntries } from '../database/archive/records';
 import { backupSections, backupTopics } from '../database/backupSections';
 import { forEachPage } from '../database/paging';
+import { countAdded } from '../libs/archive/appendPlan';
 import {
   BACKUP_CLOSING,
   serializeBackupOpening,
@@ -22,7 +23,7 @@ import type { EventBus } from '../types/events';
 import type { Database, SqlExecutor } from '../types/sql';
 import type { ArchiveService } from './archive.service';
 import type { CalendarService } from './calendar.service';
-import { createFileExporter } from './fileExport';
+import { exportFile } from './fileExport';
 import type { SettingsService } from './settings.service';
 import type { UsageService } from './usage.service';
 
@@ -68,8 +69,6 @@ export function createBackupService({
   shareSheet,
   usage,
 }: Dependencies) {
-  const exportFile = createFileExporter({ files, shareSheet });
-
   /** `json` is a parsed file for which `isBackup` holds. */
   function parseBackup(
     json: unknown,
@@ -98,9 +97,7 @@ export function createBackupService({
     options: AppendOptions = {},
   ): Promise<RestoreResult> {
     const results = await archive.restoreEntries(backup.receipts, options);
-    const addedCount = results.filter(
-      ({ status }) => status === 'added',
-    ).length;
+    const addedCount = countAdded(results);
     const duplicateCount = results.length - addedCount;
     if (results.length < backup.receipts.length) {
       return { addedCount, duplicateCount, sectionCounts: {} };
@@ -142,11 +139,14 @@ export function createBackupService({
 
   /** Rejects, without sharing, unless the written file reads back as a complete backup. */
   async function exportBackup(): Promise<'shared' | 'cancelled'> {
-    const outcome = await exportFile({
-      name: `haulbook-backup-${calendar.getToday()}.json`,
-      mimeType: 'application/json',
-      writeFile: async file => verifyBackup(file, await writeBackup(file)),
-    });
+    const outcome = await exportFile(
+      { files, shareSheet },
+      {
+        name: `haulbook-backup-${calendar.getToday()}.json`,
+        mimeType: 'application/json',
+        writeFile: async file => verifyBackup(file, await writeBackup(file)),
+      },
+    );
     if (outcome === 'shared') {
       // The file is already shared; a full disk must not report it as failed.
       await settings.setSetting('lastBackupAt', clock.getTime()).catch(noop);

@@ -5,7 +5,7 @@ import type { FileHandle, Files, ShareSheet } from '../types/device/files';
 import type { Receipt } from '../types/receipt';
 import type { Database } from '../types/sql';
 import type { CalendarService } from './calendar.service';
-import { createFileExporter } from './fileExport';
+import { exportFile } from './fileExport';
 
 interface Dependencies {
   calendar: CalendarService;
@@ -20,8 +20,6 @@ export function createCsvExportService({
   files,
   shareSheet,
 }: Dependencies) {
-  const exportFile = createFileExporter({ files, shareSheet });
-
   async function writeCsv(file: FileHandle): Promise<void> {
     await files.appendText(file, serializeCsvHeader());
     await forEachPage<Receipt>(database, selectReceiptsAfter, receipts =>
@@ -30,11 +28,14 @@ export function createCsvExportService({
   }
 
   function exportCsv(): Promise<'shared' | 'cancelled'> {
-    return exportFile({
-      name: `haulbook-purchases-${calendar.getToday()}.csv`,
-      mimeType: 'text/csv',
-      writeFile: writeCsv,
-    });
+    return exportFile(
+      { files, shareSheet },
+      {
+        name: `haulbook-purchases-${calendar.getToday()}.csv`,
+        mimeType: 'text/csv',
+        writeFile: writeCsv,
+      },
+    );
   }
 
   return { exportCsv };

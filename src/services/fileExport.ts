@@ -12,31 +12,17 @@ interface FileExport {
   writeFile(file: FileHandle): Promise<void>;
 }
 
-/**
- * Writes a temporary file and opens the share sheet for it. A shared file is
- * kept until the next export: on Android the receiving app can read it after
- * `shareFile` has resolved.
- */
-export function createFileExporter({ files, shareSheet }: Dependencies) {
-  let lastFile: FileHandle | null = null;
-
-  async function releaseLastFile(): Promise<void> {
-    if (lastFile) {
-      await files.releaseFile(lastFile).catch(noop);
-      lastFile = null;
-    }
+/** Writes a temporary file, opens the share sheet for it, and deletes it. */
+export async function exportFile(
+  { files, shareSheet }: Dependencies,
+  { name, mimeType, writeFile }: FileExport,
+): Promise<'shared' | 'cancelled'> {
+  const file = await files.createTemporaryFile(name);
+  try {
+    await writeFile(file);
+    return await shareSheet.shareFile(file, mimeType);
+  } finally {
+    // Safe on Android too: the share sheet hands out a copy of its own.
+    await files.releaseFile(file).catch(noop);
   }
-
-  return async function exportFile({ name, mimeType, writeFile }: FileExport) {
-    await releaseLastFile();
-    const file = await files.createTemporaryFile(name);
-    lastFile = file;
-    try {
-      await writeFile(file);
-      return await shareSheet.shareFile(file, mimeType);
-    } catch (error) {
-      await releaseLastFile();
-      throw error;
-    }
-  };
 }

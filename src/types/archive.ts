@@ -57,8 +57,9 @@ export interface ArchiveEntry extends NewReceipt, Facts {
 }
 
 export interface AppendOptions {
+  /** Counts processed receipts; only the returned results are known to be committed. */
   onProgress?: (progress: Progress) => void;
-  /** Stops before the next transaction. Committed receipts stay stored. */
+  /** Stops before the next batch. The receipts processed so far are stored. */
   signal?: AbortSignal;
 }
 

@@ -1,3 +1,4 @@
+import { difference } from 'es-toolkit';
 import type { AppendPlan } from '../../libs/archive/appendPlan';
 import {
   aggregateRecord,
@@ -53,16 +54,13 @@ function listItemNumbers(records: ArchiveRecord[]): ItemNumber[] {
   return [...new Set(lines.map(line => line.itemNumber))];
 }
 
-async function addToItems(transaction: SqlExecutor, records: ArchiveRecord[]) {
-  const stored = await selectJson<ItemAggregate>(
+function selectAggregates(transaction: SqlExecutor, itemNumbers: ItemNumber[]) {
+  return selectJson<ItemAggregate>(
     transaction,
     `SELECT aggregate_json AS json FROM items
      WHERE item_number IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(listItemNumbers(records))],
+    [JSON.stringify(itemNumbers)],
   );
-  const aggregates = new Map(stored.map(item => [item.itemNumber, item]));
-  records.forEach(record => aggregateRecord(aggregates, record));
-  await upsertItems(transaction, aggregates);
 }
 
 async function rebuildItems(
@@ -75,22 +73,30 @@ async function rebuildItems(
   await upsertItems(transaction, aggregates);
 }
 
-/**
- * Call after the plan's rows are inserted. A new receipt is added to the stored
- * aggregates; a new fact revises an earlier receipt, so its items are rebuilt.
- */
-export async function updateItems(
-  transaction: SqlExecutor,
-  { newRecords, factBatches }: AppendPlan,
-): Promise<void> {
-  const newIds = new Set(newRecords.map(record => record.id));
-  const revisedRecords = factBatches
-    .map(batch => batch.record)
-    .filter(record => !newIds.has(record.id));
-  if (newRecords.length > 0) {
-    await addToItems(transaction, newRecords);
+/** Collects one transaction's changes to `items`, so that each row is written once. */
+export function createItemWriter(transaction: SqlExecutor) {
+  const aggregates: ItemAggregates = new Map();
+  const revisedRecords: ArchiveRecord[] = [];
+
+  async function addPlan(plan: AppendPlan): Promise<void> {
+    const missingNumbers = listItemNumbers(plan.newRecords).filter(
+      itemNumber => !aggregates.has(itemNumber),
+    );
+    for (const item of await selectAggregates(transaction, missingNumbers)) {
+      aggregates.set(item.itemNumber, item);
+    }
+    plan.newRecords.forEach(record => aggregateRecord(aggregates, record));
+    const recordsWithFacts = plan.factBatches.map(batch => batch.record);
+    revisedRecords.push(...difference(recordsWithFacts, plan.newRecords));
   }
-  if (revisedRecords.length > 0) {
-    await rebuildItems(transaction, listItemNumbers(revisedRecords));
+
+  /** A fact revises a receipt that is already aggregated, so its items are rebuilt. */
+  async function writeItems(): Promise<void> {
+    await upsertItems(transaction, aggregates);
+    if (revisedRecords.length > 0) {
+      await rebuildItems(transaction, listItemNumbers(revisedRecords));
+    }
   }
+
+  return { addPlan, writeItems };
 }

@@ -74,6 +74,10 @@ export function planAppend(
   };
 }
 
+export function countAdded(results: AppendResult[]): number {
+  return results.filter(result => result.status === 'added').length;
+}
+
 type CheckedReceipt = Omit<ParsedReceipt, 'sourceText'> &
   Facts & { check: DuplicateCheck };
 

@@ -61,15 +61,15 @@ describe('appendReceipts', () => {
     });
   });
 
-  test('reports progress after each transaction', async () => {
+  test('reports progress after each batch', async () => {
     const archive = await createArchive();
     const onProgress = jest.fn();
 
-    await archive.appendReceipts(buildReceipts(260), { onProgress });
+    await archive.appendReceipts(buildReceipts(210), { onProgress });
 
     expect(onProgress.mock.calls.flat()).toEqual([
-      { completed: 250, total: 260 },
-      { completed: 260, total: 260 },
+      { completed: 200, total: 210 },
+      { completed: 210, total: 210 },
     ]);
   });
 
@@ -77,12 +77,12 @@ describe('appendReceipts', () => {
     const archive = await createArchive();
     const controller = new AbortController();
 
-    const results = await archive.appendReceipts(buildReceipts(260), {
+    const results = await archive.appendReceipts(buildReceipts(210), {
       signal: controller.signal,
       onProgress: () => controller.abort(),
     });
 
-    expect(results.length).toBeLessThan(260);
+    expect(results.length).toBeLessThan(210);
     expect(await archive.countReceipts()).toBe(results.length);
   });
 });

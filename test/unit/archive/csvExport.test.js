@@ -66,7 +66,7 @@ test('a receipt without lines still has a row', async () => {
 });
 
 test('an export of several chunks holds each receipt once, oldest first', async () => {
-  const receipts = range(260).map(index =>
+  const receipts = range(60).map(index =>
     buildReceipt({ purchaseDate: `2026-12-1${index % 3}` }),
   );
 
@@ -75,5 +75,5 @@ test('an export of several chunks holds each receipt once, oldest first', async 
   expect(rows.map(row => row.date)).toEqual(
     receipts.map(receipt => receipt.purchaseDate).sort(),
   );
-  expect(new Set(rows.map(row => row.receipt_key)).size).toBe(260);
+  expect(new Set(rows.map(row => row.receipt_key)).size).toBe(60);
 });

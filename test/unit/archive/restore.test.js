@@ -137,7 +137,7 @@ describe('a restore', () => {
   });
 
   test('is completed by a second one after an abort', async () => {
-    const json = await createBackupJson(range(260).map(() => buildReceipt()));
+    const json = await createBackupJson(range(210).map(() => buildReceipt()));
     const app = await createAppWithReceipts();
     const controller = new AbortController();
 
@@ -147,9 +147,9 @@ describe('a restore', () => {
     });
     const second = await restoreBackupJson(app, json);
 
-    expect(first.addedCount).toBeLessThan(260);
+    expect(first.addedCount).toBeLessThan(210);
     expect(second).toMatchObject({
-      addedCount: 260 - first.addedCount,
+      addedCount: 210 - first.addedCount,
       duplicateCount: first.addedCount,
     });
   });
