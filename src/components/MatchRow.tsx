@@ -1,8 +1,7 @@
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useToday } from '../hooks/useToday';
 import { formatDate } from '../libs/dateFormat';
-import { formatOfferEnd, formatRegion } from '../libs/offers/offerText';
-import { isOnlineOnly } from '../libs/offers/terms';
+import { formatOfferEnd, listRestrictions } from '../libs/offers/offerText';
 import { formatCount, joinDetails } from '../libs/text';
 import type { Match } from '../types/match';
 import type { LocalDate } from '../types/primitives';
@@ -26,10 +25,9 @@ export function MatchRow({ match }: { match: Match }) {
   const today = useToday();
   const { offer, itemNumber, isReturned } = match;
   const badgeLabels = [
-    isReturned && 'Returned',
-    isOnlineOnly(offer) && 'Online only',
-    formatRegion(offer),
-  ].filter(label => typeof label === 'string');
+    ...(isReturned ? ['Returned'] : []),
+    ...listRestrictions(offer),
+  ];
   return (
     <ProductRow
       category={match.category}

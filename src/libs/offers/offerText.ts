@@ -1,8 +1,9 @@
-import { upperFirst } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 import type { Offer } from '../../types/offer';
 import type { LocalDate } from '../../types/primitives';
 import { formatDate } from '../dateFormat';
 import { formatMoney } from '../money';
+import { isOnlineOnly } from './terms';
 
 /** "$11.99", "$1.50 off", or the retailer's own wording. */
 export function formatDeal({
@@ -57,4 +58,9 @@ export function formatLimit({ limit }: Offer): string | null {
 /** "Region: Northwest" */
 export function formatRegion({ region }: Offer): string | null {
   return region === null ? null : `Region: ${region}`;
+}
+
+/** "Online only" and the region, for a row that does not list the channels. */
+export function listRestrictions(offer: Offer): string[] {
+  return compact([isOnlineOnly(offer) && 'Online only', formatRegion(offer)]);
 }
