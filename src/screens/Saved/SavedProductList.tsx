@@ -12,6 +12,7 @@ import { spacing } from '../../libs/theme/layout';
 import type { SavedEntry, SavedList } from '../../types/saved';
 import { EmptyIntroduction } from './EmptyIntroduction';
 import { SavedCard } from './SavedCard';
+import { Suggestions } from './Suggestions';
 
 /** A string is a section title. */
 type ListItem = string | SavedEntry;
@@ -56,6 +57,7 @@ export function SavedProductList({ list }: { list: SavedList }) {
       ListEmptyComponent={<EmptyIntroduction action={addAction} />}
       ListFooterComponent={
         <Column gap="sm">
+          <Suggestions savedEntries={entries} />
           <View>
             <Divider />
             <ListRow
