@@ -3,10 +3,10 @@ import { useToday } from '../hooks/useToday';
 import { formatDate } from '../libs/dateFormat';
 import {
   formatChannels,
-  formatIncludedDiscount,
   formatLimit,
   formatOfferDates,
   formatRegion,
+  formatRegularPrice,
 } from '../libs/offers/offerText';
 import { joinDetails } from '../libs/text';
 import type { OfferListEntry } from '../types/offer';
@@ -38,9 +38,7 @@ export function OfferRow({ offer, category, isPurchased }: OfferListEntry) {
           </>
         )
       }
-      trailing={
-        <DealText offer={offer} caption={formatIncludedDiscount(offer)} />
-      }
+      trailing={<DealText offer={offer} caption={formatRegularPrice(offer)} />}
       {...(itemNumber !== null && {
         accessory: <SaveButton itemNumber={itemNumber} name={name} />,
         onPress: () => navigation.navigate('ItemDetail', { itemNumber }),

@@ -1,6 +1,5 @@
 import { EventEmitter, once } from 'node:events';
 import type { IncomingHttpHeaders } from 'node:http';
-import { setTimeout } from 'node:timers';
 import { noop } from 'es-toolkit';
 import { Router, type Response } from 'express';
 import { z } from 'zod';
@@ -31,6 +30,11 @@ type Config = z.infer<typeof configSchema>;
 
 type Render = (listings: Listing[]) => string;
 
+function sendAfterDelay(response: Response, body: string) {
+  const timer = setTimeout(() => response.send(body), DELAY_MS);
+  response.on('close', () => clearTimeout(timer));
+}
+
 /** Serves the catalog in both formats. `PUT /control/catalog` calls `configure`. */
 export function createFakeCatalog(clock: Clock) {
   const config: Config = { behavior: 'normal', offers: null };
@@ -48,7 +52,7 @@ export function createFakeCatalog(clock: Clock) {
     );
     const handlers: Record<CatalogBehavior, () => void> = {
       normal: () => response.send(body),
-      delayed: () => setTimeout(() => response.send(body), DELAY_MS).unref(),
+      delayed: () => sendAfterDelay(response, body),
       timeout: noop,
       droppedConnection: () => response.destroy(),
       refused: () => response.status(403).type('html').send('<h1>Denied</h1>'),

@@ -30,6 +30,16 @@ export function formatIncludedDiscount({
     : null;
 }
 
+/** "was $14.99": the same fact as `formatIncludedDiscount`, for a narrow column. */
+export function formatRegularPrice({
+  offerPrice,
+  discount,
+}: Offer): string | null {
+  return offerPrice !== null && discount !== null
+    ? `was ${formatMoney(offerPrice + discount)}`
+    : null;
+}
+
 /** "Dec 21 – Jan 31" */
 export function formatOfferDates(
   { validFrom, validTo }: Offer,

@@ -1,17 +1,18 @@
+import { CatalogBanner } from '../../components/CatalogBanner';
 import { EmptyState } from '../../components/EmptyState';
 import { useNow } from '../../hooks/useNow';
 import { formatAge } from '../../libs/dateFormat';
 import { MAX_WEEKLY_DAY_COUNT } from '../../libs/offers/terms';
+import type { LoadedCatalogStatus } from '../../types/catalog';
 import type { Channel } from '../../types/offer';
-import type { Timestamp } from '../../types/primitives';
 
 interface Props {
   channel: Channel;
-  fetchedAt: Timestamp;
+  status: LoadedCatalogStatus;
 }
 
-export function NoOffers({ channel, fetchedAt }: Props) {
-  const age = formatAge(fetchedAt, useNow());
+export function NoOffers({ channel, status }: Props) {
+  const age = formatAge(status.fetchedAt, useNow());
   const reason =
     channel === 'weekly'
       ? `Deals that run for ${MAX_WEEKLY_DAY_COUNT} days or less appear here, and many weeks have none.`
@@ -21,6 +22,8 @@ export function NoOffers({ channel, fetchedAt }: Props) {
       icon={channel === 'weekly' ? 'calendar-outline' : 'pricetags-outline'}
       title={`No ${channel} offers`}
       message={`${reason} The catalog was updated ${age}.`}
-    />
+    >
+      <CatalogBanner status={status} />
+    </EmptyState>
   );
 }

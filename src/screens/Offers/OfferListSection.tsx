@@ -1,6 +1,7 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet } from 'react-native';
+import { CatalogBanner } from '../../components/CatalogBanner';
 import { CatalogCaption } from '../../components/CatalogCaption';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
@@ -13,15 +14,15 @@ import { useOfferSearch } from '../../hooks/useSearch';
 import { AVAILABILITY_DISCLAIMER } from '../../libs/disclaimers';
 import { formatCount } from '../../libs/text';
 import { spacing } from '../../libs/theme/layout';
+import type { LoadedCatalogStatus } from '../../types/catalog';
 import type { Channel, OfferList, OfferListEntry } from '../../types/offer';
-import type { Timestamp } from '../../types/primitives';
 import { NoOffers } from './NoOffers';
 
 interface Props {
   channel: Channel;
   query: string;
   list: OfferList;
-  fetchedAt: Timestamp;
+  status: LoadedCatalogStatus;
 }
 
 /** The entries that `query` finds, best first. Null for a blank `query`. */
@@ -36,7 +37,7 @@ function useFoundEntries(entries: OfferListEntry[], query: string) {
   }, [entries, offerIds]);
 }
 
-export function OfferListSection({ channel, query, list, fetchedAt }: Props) {
+export function OfferListSection({ channel, query, list, status }: Props) {
   const { entries, lockedCount } = list;
   const results = useFoundEntries(entries, query);
   const listRef = useRef<FlashListRef<OfferListEntry>>(null);
@@ -46,7 +47,7 @@ export function OfferListSection({ channel, query, list, fetchedAt }: Props) {
   }, [channel, query]);
 
   if (entries.length === 0) {
-    return <NoOffers channel={channel} fetchedAt={fetchedAt} />;
+    return <NoOffers channel={channel} status={status} />;
   }
   if (results?.length === 0 && lockedCount === 0) {
     return (
@@ -69,7 +70,10 @@ export function OfferListSection({ channel, query, list, fetchedAt }: Props) {
       renderItem={({ item }) => <OfferRow {...item} />}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
-        <CatalogCaption countText={countText} fetchedAt={fetchedAt} />
+        <Column gap="md">
+          {!results && <CatalogBanner status={status} />}
+          <CatalogCaption countText={countText} fetchedAt={status.fetchedAt} />
+        </Column>
       }
       ListFooterComponent={
         <>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { CatalogBanner } from '../../components/CatalogBanner';
 import { CatalogView } from '../../components/CatalogView';
 import { TabHeader } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
@@ -33,9 +32,8 @@ export function OffersScreen() {
       <CatalogView>
         {status => (
           <>
-            <Column gap="md" style={styles.controls}>
+            <Column style={styles.search}>
               <SearchField value={query} onChange={setQuery} />
-              {query === '' && <CatalogBanner status={status} />}
             </Column>
             <QueryView query={offersQuery}>
               {list => (
@@ -43,7 +41,7 @@ export function OffersScreen() {
                   channel={channel}
                   query={query.trim()}
                   list={list}
-                  fetchedAt={status.fetchedAt}
+                  status={status}
                 />
               )}
             </QueryView>
@@ -55,5 +53,5 @@ export function OffersScreen() {
 }
 
 const styles = StyleSheet.create({
-  controls: { padding: spacing.lg, paddingBottom: spacing.sm },
+  search: { padding: spacing.lg, paddingBottom: spacing.md },
 });
