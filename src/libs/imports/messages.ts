@@ -8,6 +8,8 @@ import { MAX_PDF_PAGE_COUNT, maxMegabytesByFormat } from './limits';
 
 export const LIMITS_TEXT = `A PDF can be up to ${maxMegabytesByFormat.pdf} MB, text up to ${maxMegabytesByFormat.text} MB, and a backup or history file up to ${maxMegabytesByFormat.json} MB.`;
 
+export const detailLabels = { purchaseDate: 'date', warehouseId: 'warehouse' };
+
 export const failureMessages: Record<
   ImportFailureReason,
   { cause: string; advice: string }

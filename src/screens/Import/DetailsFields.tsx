@@ -3,11 +3,10 @@ import { Chips } from '../../components/Chips';
 import { FormField } from '../../components/FormField';
 import { Column } from '../../components/Stack';
 import { useWarehouses } from '../../hooks/useImport';
+import { detailLabels } from '../../libs/imports/messages';
 import { formatWarehouse } from '../../libs/warehouse';
 import type { ReceiptReview } from '../../types/imports';
 import type { DetailsForm } from './useDetailsForm';
-
-const detailLabels = { purchaseDate: 'date', warehouseId: 'warehouse' };
 
 function WarehouseField({ form }: { form: DetailsForm }) {
   const { data: warehouses = [] } = useWarehouses();
