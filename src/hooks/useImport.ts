@@ -119,12 +119,12 @@ export function useImportReview(isPaused: boolean) {
 
 export type ImportSave = ReturnType<typeof useImportSave>;
 
-/** A save continues if the screen closes; `onSaved` is then not called. */
-export function useImportSave(onSaved: () => void) {
+/** A save continues, and reports its result, if the screen closes. */
+export function useImportSave() {
   const navigation = useAppNavigation();
   const { imports } = useServices();
   const { progress, startRun, abortRun } = useTaskControl();
-  const { mutate, isPending, error, reset } = useMutation({
+  const { mutate, isPending, isSuccess, error, reset } = useMutation({
     mutationFn: (review: ImportReview) =>
       imports.confirmReview(review, startRun()),
     onSuccess: result => showToast(describeImportResult(result)),
@@ -137,11 +137,12 @@ export function useImportSave(onSaved: () => void) {
   });
 
   return {
-    confirmReview: (review: ImportReview) =>
-      mutate(review, { onSuccess: onSaved }),
+    confirmReview: mutate,
     cancelSave: abortRun,
-    clearError: reset,
-    isSaving: isPending,
+    resetSave: reset,
+    /** Stays true after a successful save, while the screen closes. */
+    isSaving: isPending || isSuccess,
+    isSaved: isSuccess,
     progress,
     error,
   };

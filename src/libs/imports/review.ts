@@ -94,6 +94,7 @@ export function summarizeReview(review: ImportReview) {
       sumBy(backups, file => file.preview.duplicateCount),
     warningCount: newEntries.filter(entry => entry.receipt.warnings.length > 0)
       .length,
+    hasRepeats: entries.some(entry => entry.status === 'repeated'),
     failureCount: sumBy(review, countFailures),
     hasNewData: newEntries.length > 0 || backups.length > 0,
   };

@@ -19,7 +19,7 @@ function describeDateRange({ dateRange }: RestorePreview): string {
     return 'It holds no receipts.';
   }
   const dates = [...new Set([dateRange.first, dateRange.last])];
-  return `Receipts from ${dates.map(formatFullDate).join(' to ')}`;
+  return `Receipts dated\n${dates.map(formatFullDate).join(' to ')}`;
 }
 
 interface Props extends ReviewProps {

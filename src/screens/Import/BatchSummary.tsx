@@ -14,7 +14,7 @@ export function BatchSummary({ summary }: { summary: ReviewSummary }) {
   const figures: { label: string; count: number; color: ColorName }[] = [
     { label: 'New', count: summary.newCount, color: 'ink' },
     {
-      label: 'Already in archive',
+      label: summary.hasRepeats ? 'Duplicates' : 'Already in archive',
       count: summary.duplicateCount,
       color: 'ink',
     },

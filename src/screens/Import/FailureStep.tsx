@@ -5,7 +5,7 @@ import { InfoRow } from '../../components/InfoRow';
 import { Text } from '../../components/Text';
 import { useChooseFiles } from '../../hooks/useImport';
 import { failureMessages } from '../../libs/imports/messages';
-import { joinDetails } from '../../libs/text';
+
 import type { ImportFailureReason } from '../../types/imports';
 import { Step } from './Step';
 
@@ -43,7 +43,7 @@ export function FailureStep({ fileName, reason, onBack }: Props) {
           <InfoRow icon="bulb-outline" title="What to try" message={advice} />
         </Card>
         <Text variant="caption" align="center">
-          {joinDetails(fileName, 'Nothing was saved')}
+          {`${fileName}\nNothing was saved.`}
         </Text>
       </EmptyState>
     </Step>

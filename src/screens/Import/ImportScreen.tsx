@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useImportReview, useImportSave } from '../../hooks/useImport';
 import { usePendingFilesStore } from '../../hooks/useIncomingFiles';
 import type { ScreenProps } from '../../types/navigation';
@@ -10,14 +10,19 @@ import { StartStep } from './StartStep';
 export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
   /** Null unless the paste step is open or lies behind the review. */
   const [pastedText, setPastedText] = useState<string | null>(null);
-  const save = useImportSave(finishImport);
+  const save = useImportSave();
   const { review, setReview, isReading, progress, cancelReading } =
     useImportReview(save.isSaving);
 
-  function finishImport() {
+  function clearReview() {
+    save.resetSave();
+    setReview([]);
+  }
+
+  const finishImport = useEffectEvent(() => {
     // Files that arrived during the save start the next review.
     if (usePendingFilesStore.getState().files.length > 0) {
-      setReview([]);
+      clearReview();
     } else if (route.params?.returnsToHome) {
       navigation.popTo('Tabs', { screen: 'Home' });
     } else {
@@ -26,12 +31,14 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
         params: { section: 'receipts' },
       });
     }
-  }
+  });
 
-  function discardReview() {
-    save.clearError();
-    setReview([]);
-  }
+  // An effect, because the step must first render without its Back handler.
+  useEffect(() => {
+    if (save.isSaved) {
+      finishImport();
+    }
+  }, [save.isSaved]);
 
   if (isReading) {
     return <ReadingStep progress={progress} onCancel={cancelReading} />;
@@ -42,7 +49,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
         review={review}
         save={save}
         onChange={setReview}
-        onBack={discardReview}
+        onBack={clearReview}
       />
     );
   }

@@ -43,8 +43,10 @@ function WarningsBanner({ receipt }: { receipt: ParsedReceipt }) {
     );
   }
   const sentences = [
-    ...receipt.warnings.map(warning => describeWarning(warning, receipt)),
-    'You can still save it. Your spending uses the total.',
+    ...receipt.warnings.map(
+      warning => `• ${describeWarning(warning, receipt)}`,
+    ),
+    'You can still save it with its printed total.',
   ];
   return (
     <Banner

@@ -24,12 +24,12 @@ export function StartStep({ onPaste }: { onPaste(): void }) {
         <StepIntroduction
           icon="receipt-outline"
           title="Add your receipts"
-          message="Choose one file or many. They're read on this phone, and you see them before anything is saved."
+          message="They're read on this phone, and nothing is saved until you confirm."
         />
         <InfoRow
           icon="globe-outline"
           title="From the retailer's website"
-          message="Sign in and open your warehouse purchases under Orders. View a receipt, then print it and save it as a PDF."
+          message="Open a warehouse receipt in your order history and print it to PDF. You can choose many files at once."
         />
         <InfoRow
           icon="scan-outline"

@@ -66,7 +66,8 @@ function classifyLabeledRow(text: string): RowContent | null {
     return { type: 'member' };
   }
   const identity = parseIdentityRow(text);
-  if (identity) {
+  // After an item number, a label is part of a name, as in `CLUB SODA 35`.
+  if (identity && !(identity.origin === 'label' && hasNumberCell(text))) {
     return { type: 'identity', cells: identity };
   }
   return isPaymentOrPersonRow(text) && !hasNumberCell(text)
