@@ -24,7 +24,7 @@ async function buildBundle(
     `--platform=${platform}`,
     '--dev=false',
     '--minify=false',
-    '--max-workers=2',
+    '--max-workers=1',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
@@ -54,9 +54,7 @@ async function checkReleaseBundle(platform: Platform) {
 }
 
 export async function checkBundles(): Promise<void> {
-  for (const platform of platforms) {
-    await checkReleaseBundle(platform);
-  }
+  await Promise.all(platforms.map(checkReleaseBundle));
   // Fails if a fake that the phone dev entry imports needs Node or a browser.
   await buildBundle('devEntry', 'dev/phone/index.js', 'android');
 }
