@@ -84,17 +84,17 @@ export async function selectItemRecords(
 ): Promise<ItemRecord[]> {
   const records = await selectJson<PartialRecord>(
     sql,
-    `SELECT json_object('item', ${ITEM_JSON}, 'receipts', (
-       SELECT json_group_array(json_object('receipt', ${RECEIPT_JSON}, 'lines', (
+    `SELECT json_object('item', ${ITEM_JSON}, 'receipts', json((
+       SELECT json_group_array(json_object('receipt', ${RECEIPT_JSON}, 'lines', json((
          SELECT json_group_array(json_object(${LINE_FIELDS}) ORDER BY position)
          FROM line_items
          WHERE item_number = items.item_number
            AND purchase_date = resolved_receipts.purchase_date
-           AND receipt_id = resolved_receipts.id)))
+           AND receipt_id = resolved_receipts.id))))
        FROM resolved_receipts
        WHERE id IN (
          SELECT receipt_id FROM line_items
-         WHERE item_number = items.item_number AND purchase_date >= ?2))) AS json
+         WHERE item_number = items.item_number AND purchase_date >= ?2)))) AS json
      FROM items WHERE item_number IN (SELECT value FROM json_each(?1))`,
     [JSON.stringify(itemNumbers), startDate],
   );

@@ -19,11 +19,11 @@ function selectRanked(sql: SqlExecutor, condition: string, params: SqlValue[]) {
        'name', coalesce(${createOfferNameQuery('ranked.item_number')}, name),
        'category', category, 'purchaseCount', purchase_count,
        'lastPurchaseDate', last_purchase_date,
-       'recentDates', (
+       'recentDates', json((
          SELECT json_group_array(purchase_date ORDER BY purchase_date DESC) FROM (
            SELECT DISTINCT purchase_date FROM line_items
            WHERE item_number = ranked.item_number AND kind = 'product' AND line_total >= 0
-           ORDER BY purchase_date DESC LIMIT ${CADENCE_DATE_COUNT}))) AS json
+           ORDER BY purchase_date DESC LIMIT ${CADENCE_DATE_COUNT})))) AS json
      FROM (
        SELECT item_number, name, category, purchase_count, last_purchase_date
        FROM items WHERE ${IS_REPEAT_ITEM} AND ${condition} ${RANK_ORDER} LIMIT ?
