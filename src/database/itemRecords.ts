@@ -2,7 +2,7 @@ import { groupBy, orderBy } from 'es-toolkit';
 import type { ItemNumber, LocalDate } from '../types/primitives';
 import type { ItemRecord, ShelfPrice } from '../types/purchase';
 import type { SqlExecutor } from '../types/sql';
-import { LINE_FIELDS, selectJson } from './archive/records';
+import { LINE_FIELDS, RATE_JSON, selectJson } from './archive/records';
 
 const MIN_DATE: LocalDate = '0000-01-01';
 
@@ -55,9 +55,7 @@ async function selectShelfPrices(sql: SqlExecutor, itemNumbers: ItemNumber[]) {
   const prices = await selectJson<ShelfPrice & { itemNumber: ItemNumber }>(
     sql,
     `SELECT json_object('itemNumber', item_number, 'receiptId', receipt_id,
-       'date', purchase_date, 'unitPrice', unit_price,
-       'rate', iif(rate_mills IS NULL, NULL,
-         json_object('mills', rate_mills, 'unit', rate_unit))) AS json
+       'date', purchase_date, 'unitPrice', unit_price, 'rate', ${RATE_JSON}) AS json
      FROM shelf_prices WHERE item_number IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(itemNumbers)],
   );

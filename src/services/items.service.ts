@@ -5,6 +5,7 @@ import { sortOffersBestFirst } from '../libs/offers/bestOffer';
 import { createPriceHistory } from '../libs/prices/history';
 import { compareOffer } from '../libs/prices/series';
 import type { ItemDetail, PriceHistory } from '../types/item';
+import type { Offer } from '../types/offer';
 import type { ItemNumber } from '../types/primitives';
 import type { Database } from '../types/sql';
 import type { CalendarService } from './calendar.service';
@@ -30,12 +31,20 @@ export function createItemsService({
   entitlement,
   offers,
 }: Dependencies) {
+  async function filterVisibleOffers(itemOffers: Offer[]): Promise<Offer[]> {
+    // For a free user, getVisibleOfferIds reads the whole catalog.
+    if (itemOffers.length === 0) {
+      return [];
+    }
+    const visibleIds = await offers.getVisibleOfferIds();
+    return itemOffers.filter(offer => visibleIds?.has(offer.id) ?? true);
+  }
+
   /** Accepts any item number, including one that no receipt or offer holds. */
   async function getItemDetail(itemNumber: ItemNumber): Promise<ItemDetail> {
     const today = calendar.getToday();
-    const [{ hasPlus }, visibleIds, [record], allOffers] = await Promise.all([
+    const [{ hasPlus }, [record], allOffers] = await Promise.all([
       entitlement.getAccess(),
-      offers.getVisibleOfferIds(),
       selectItemRecords(database, [itemNumber]),
       selectOffersForItems(database, [itemNumber], today),
     ]);
@@ -44,7 +53,7 @@ export function createItemsService({
       ? createPriceHistory(record, allOffers, today)
       : EMPTY_HISTORY;
     const visibleOffers = sortOffersBestFirst(
-      allOffers.filter(offer => visibleIds?.has(offer.id) ?? true),
+      await filterVisibleOffers(allOffers),
       today,
       history.series?.lastShelfPrice,
     );

@@ -50,7 +50,7 @@ export interface ItemRecord {
 }
 
 /** An adjustment slip's share of one purchase. */
-export interface Refund {
+interface Refund {
   date: LocalDate;
   /** In cents, not rounded. */
   amount: number;

@@ -6,6 +6,7 @@ import type { Purchase, PurchasedItem } from '../../types/purchase';
 import { getDealPrice, isOnlineOnly } from '../offers/terms';
 import { countKeptUnits, getPaidAfterRefunds } from '../prices/purchases';
 import { MILLS_PER_CENT } from '../prices/series';
+import { getPaidPerUnit } from '../receipts/paid';
 import { inferQuantity } from '../receipts/quantities';
 
 interface Pairing {
@@ -35,6 +36,16 @@ function getPackagePrice(
   return (
     rate && Math.round((unitPrice * offerPrice * MILLS_PER_CENT) / rate.mills)
   );
+}
+
+/** What a slip for the received units would have left as the price of one unit. */
+function getPaidAfterMark(
+  purchase: Purchase,
+  { price, units }: AdjustmentMark,
+): Cents {
+  const paid = getPaidPerUnit(purchase);
+  const share = Math.min(1, units / countKeptUnits(purchase));
+  return price === null ? paid : Math.round(paid - (paid - price) * share);
 }
 
 function listCheckReasons(
@@ -102,7 +113,7 @@ export function createQuote(
     getPaidAfterRefunds(purchase),
     ...marks
       .filter(mark => mark.status === 'received' && mark.offerId !== offer.id)
-      .map(mark => mark.price ?? Infinity),
+      .map(mark => getPaidAfterMark(purchase, mark)),
   );
   return {
     ...pairing,

@@ -1,7 +1,7 @@
 import type { PricePoint } from '../../types/item';
 import { countDaysBetween } from '../dates';
 
-export interface PlotArea {
+interface PlotArea {
   left: number;
   right: number;
   top: number;

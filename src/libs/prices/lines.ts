@@ -11,7 +11,7 @@ import type { ParsedLine, Rate } from '../../types/receipt';
 import { countDaysBetween } from '../dates';
 import { inferQuantity } from '../receipts/quantities';
 
-export interface ResolvedLine extends ParsedLine {
+interface ResolvedLine extends ParsedLine {
   isQuantityKnown: boolean;
 }
 

@@ -7,6 +7,7 @@ import { Figure } from '../../components/Figure';
 import { ProductRow } from '../../components/ProductRow';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { dismissToast } from '../../hooks/toastStore';
 import { useUnmarkCandidate } from '../../hooks/useAdjustments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useToday';
@@ -20,6 +21,7 @@ import { formatShortDate } from '../../libs/dateFormat';
 import { formatMoney } from '../../libs/money';
 import { formatLimit, formatRegion } from '../../libs/offers/offerText';
 import { joinDetails } from '../../libs/text';
+import { spacing } from '../../libs/theme/layout';
 import { formatWarehouseName } from '../../libs/warehouse';
 import type { AdjustmentCandidate } from '../../types/adjustment';
 
@@ -32,6 +34,13 @@ function UnmarkedDetails({ candidate }: Props) {
   const today = useToday();
   const { id, offer, paid, daysLeft, standing } = candidate;
   const difference = formatDifference(candidate);
+
+  function openTicket() {
+    // The previous ticket's toast would read as if it were about this one.
+    dismissToast();
+    navigation.navigate('CounterTicket', { candidateId: id });
+  }
+
   return (
     <Column gap="md">
       <Row wrap gap="sm">
@@ -46,8 +55,8 @@ function UnmarkedDetails({ candidate }: Props) {
         ) : null}
       </Row>
       <CheckReasons candidate={candidate} />
-      <Row wrap gap="sm" justify="space-between">
-        <Column gap="xs" align="flex-start">
+      <Row wrap gap="sm">
+        <Column gap="xs" align="flex-start" style={styles.deadline}>
           <Badge label={formatDaysLeft(daysLeft)} />
           <Text variant="caption">
             {joinDetails(formatDeadline(candidate, today), formatLimit(offer))}
@@ -58,9 +67,7 @@ function UnmarkedDetails({ candidate }: Props) {
           variant="outlined"
           label="Show at counter"
           accessibilityLabel={`Show at counter: ${offer.name}`}
-          onPress={() =>
-            navigation.navigate('CounterTicket', { candidateId: id })
-          }
+          onPress={openTicket}
         />
       </Row>
     </Column>
@@ -71,7 +78,7 @@ function MarkedDetails({ candidate }: Props) {
   const { mutate: unmarkCandidate } = useUnmarkCandidate();
   const { key, offer, markStatus } = candidate;
   return (
-    <Row gap="sm">
+    <Row gap="sm" style={styles.mark}>
       {markStatus === 'received' ? (
         <Badge tone="saving" label="Received" />
       ) : (
@@ -118,4 +125,6 @@ export function AdjustmentCard({ candidate }: Props) {
 const styles = StyleSheet.create({
   // ProductRow has its own vertical padding.
   card: { gap: 0, paddingTop: 0 },
+  deadline: { flexGrow: 1, flexBasis: 88 },
+  mark: { marginVertical: -spacing.sm },
 });

@@ -4,13 +4,9 @@ import { Header } from '../../components/Header';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useAdjustments, useMarkCandidate } from '../../hooks/useAdjustments';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useReceipt } from '../../hooks/useArchive';
-import type {
-  AdjustmentCandidate,
-  Adjustments,
-  MarkStatus,
-} from '../../types/adjustment';
+import { useCloseOnSuccess } from '../../hooks/useCloseOnSuccess';
+import type { AdjustmentCandidate, Adjustments } from '../../types/adjustment';
 import type { ScreenProps } from '../../types/navigation';
 import { AdjustmentTicket } from './AdjustmentTicket';
 
@@ -28,22 +24,21 @@ function findCandidate({ details }: Adjustments, candidateId: string) {
 }
 
 function MarkButtons({ candidate }: CandidateProps) {
-  const navigation = useAppNavigation();
-  const { mutate, isPending, isSuccess } = useMarkCandidate(candidate);
-  const markAndClose = (status: MarkStatus) =>
-    mutate(status, { onSuccess: () => navigation.goBack() });
+  const mark = useMarkCandidate(candidate);
+  useCloseOnSuccess(mark);
+  const isDisabled = mark.isPending || mark.isSuccess;
   return (
     <>
       <Button
         label="I got this adjustment"
-        isDisabled={isPending || isSuccess}
-        onPress={() => markAndClose('received')}
+        isDisabled={isDisabled}
+        onPress={() => mark.mutate('received')}
       />
       <Button
         variant="link"
         label="Dismiss"
-        isDisabled={isPending || isSuccess}
-        onPress={() => markAndClose('dismissed')}
+        isDisabled={isDisabled}
+        onPress={() => mark.mutate('dismissed')}
       />
     </>
   );

@@ -41,5 +41,5 @@ export function ItemStats({ purchaseCount, history }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, paddingHorizontal: spacing.md },
+  card: { flexGrow: 1, paddingHorizontal: spacing.sm + 2 },
 });

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit';
-import { Fragment, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline, Text as SvgText } from 'react-native-svg';
 import { useTheme } from '../../hooks/useTheme';
@@ -17,7 +17,58 @@ const DOT_RADIUS = 4;
 const LABEL = { fontFamily: fonts.regular, fontSize: 12 };
 const LABEL_CHARACTER_WIDTH = 7.5;
 const LABEL_GAP = 6;
-const INSETS = { top: 20, bottom: 44 };
+const LEGEND = { y: 8, lineWidth: 20 };
+const INSETS = { top: 32, bottom: 32 };
+
+interface LevelProps {
+  label: string;
+  y: number;
+  /** The right edge of the plot area. */
+  right: number;
+}
+
+/** The label sits above or below the line, so that close prices do not overlap. */
+function GridLine({
+  label,
+  y,
+  right,
+  isLabelAbove,
+}: LevelProps & { isLabelAbove: boolean }) {
+  const { colors } = useTheme();
+  return (
+    <>
+      <Line x2={right} y1={y} y2={y} stroke={colors.hairline} />
+      <SvgText
+        {...LABEL}
+        x={right + LABEL_GAP}
+        y={isLabelAbove ? y : y + LABEL.fontSize - 2}
+        fill={colors.secondaryText}
+      >
+        {label}
+      </SvgText>
+    </>
+  );
+}
+
+/** Labelled in a legend, where the price line cannot cross the text. */
+function OfferLine({ label, y, right }: LevelProps) {
+  const { colors } = useTheme();
+  const dashes = { stroke: colors.saving, strokeDasharray: '4 4' };
+  return (
+    <>
+      <Line {...dashes} x2={right} y1={y} y2={y} />
+      <Line {...dashes} x2={LEGEND.lineWidth} y1={LEGEND.y} y2={LEGEND.y} />
+      <SvgText
+        {...LABEL}
+        x={LEGEND.lineWidth + LABEL_GAP}
+        y={LABEL.fontSize}
+        fill={colors.saving}
+      >
+        {label}
+      </SvgText>
+    </>
+  );
+}
 
 interface PlotProps {
   points: PricePoint[];
@@ -30,11 +81,9 @@ function Plot({ points, unit, offerMills, width }: PlotProps) {
   const { colors } = useTheme();
   const today = useToday();
   const prices = points.map(point => point.mills);
-  const lowest = Math.min(...prices);
   const highest = Math.max(...prices);
-  const axisWidth =
-    formatMills(highest, unit).length * LABEL_CHARACTER_WIDTH + LABEL_GAP;
-  const right = width - axisWidth;
+  const labelWidth = formatMills(highest, unit).length * LABEL_CHARACTER_WIDTH;
+  const right = width - labelWidth - LABEL_GAP;
   const { dots, getY } = layOutPriceChart(points, offerMills, {
     left: DOT_RADIUS,
     right: right - DOT_RADIUS,
@@ -42,46 +91,29 @@ function Plot({ points, unit, offerMills, width }: PlotProps) {
     bottom: HEIGHT - INSETS.bottom,
   });
   const dates = points.map(point => formatDate(point.date, today));
-  const axisLabel = { ...LABEL, fill: colors.secondaryText };
+  const dateLabel = {
+    ...LABEL,
+    y: HEIGHT - LABEL_GAP,
+    fill: colors.secondaryText,
+  };
 
   return (
     <Svg aria-hidden width={width} height={HEIGHT}>
-      {uniq([lowest, highest]).map(mills => (
-        <Fragment key={mills}>
-          <Line
-            x2={right}
-            y1={getY(mills)}
-            y2={getY(mills)}
-            stroke={colors.hairline}
-          />
-          <SvgText
-            {...axisLabel}
-            x={width}
-            // Above and below their lines, so that close prices do not overlap.
-            y={getY(mills) + (mills === highest ? 0 : LABEL.fontSize - 1)}
-            textAnchor="end"
-          >
-            {formatMills(mills, unit)}
-          </SvgText>
-        </Fragment>
+      {uniq([Math.min(...prices), highest]).map(mills => (
+        <GridLine
+          key={mills}
+          label={formatMills(mills, unit)}
+          y={getY(mills)}
+          right={right}
+          isLabelAbove={mills === highest}
+        />
       ))}
       {offerMills !== null && (
-        <>
-          <Line
-            x2={right}
-            y1={getY(offerMills)}
-            y2={getY(offerMills)}
-            stroke={colors.saving}
-            strokeDasharray="4 4"
-          />
-          <SvgText
-            {...LABEL}
-            y={getY(offerMills) + LABEL.fontSize + LABEL_GAP}
-            fill={colors.saving}
-          >
-            {`Offer ${formatMills(offerMills, unit)}`}
-          </SvgText>
-        </>
+        <OfferLine
+          label={`Offer ${formatMills(offerMills, unit)}`}
+          y={getY(offerMills)}
+          right={right}
+        />
       )}
       <Polyline
         points={dots.map(({ x, y }) => `${x},${y}`).join(' ')}
@@ -93,10 +125,8 @@ function Plot({ points, unit, offerMills, width }: PlotProps) {
       {dots.map(({ x, y }, index) => (
         <Circle key={index} cx={x} cy={y} r={DOT_RADIUS} fill={colors.accent} />
       ))}
-      <SvgText {...axisLabel} y={HEIGHT - LABEL_GAP}>
-        {dates[0]}
-      </SvgText>
-      <SvgText {...axisLabel} x={right} y={HEIGHT - LABEL_GAP} textAnchor="end">
+      <SvgText {...dateLabel}>{dates[0]}</SvgText>
+      <SvgText {...dateLabel} x={right} textAnchor="end">
         {dates[dates.length - 1]}
       </SvgText>
     </Svg>

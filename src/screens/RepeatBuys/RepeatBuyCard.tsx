@@ -12,8 +12,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { PAGE_SIZE } from '../../hooks/useRowLimit';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../libs/dateFormat';
-import { formatOfferEnd, formatRegion } from '../../libs/offers/offerText';
-import { isOnlineOnly } from '../../libs/offers/terms';
+import { formatOfferEnd, listRestrictions } from '../../libs/offers/offerText';
 import { formatInterval } from '../../libs/prices/priceText';
 import { formatCount, joinDetails } from '../../libs/text';
 import { spacing } from '../../libs/theme/layout';
@@ -29,8 +28,7 @@ function listDetails(repeatBuy: RepeatBuy, today: LocalDate): string[] {
       `last ${formatDate(lastPurchaseDate, today)}`,
     ),
     cadence && `About every ${formatInterval(cadence.intervalDays)}`,
-    offer &&
-      joinDetails(isOnlineOnly(offer) && 'Online only', formatRegion(offer)),
+    offer && joinDetails(...listRestrictions(offer)),
   ]);
 }
 

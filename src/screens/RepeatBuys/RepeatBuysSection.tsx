@@ -16,7 +16,7 @@ import type { ItemNumber } from '../../types/primitives';
 import { RepeatBuyCard } from './RepeatBuyCard';
 
 const PLUS_FEATURES = [
-  'How often you buy each essential',
+  'How often you buy each one',
   'What you paid for it each time',
   'Which ones are due and on offer',
 ];
@@ -89,7 +89,7 @@ export function RepeatBuysSection() {
             <LockedFeature
               icon="repeat-outline"
               title="Repeat buys are part of Plus"
-              message="Keep track of the things you buy again and again."
+              message="Keep track of your household essentials."
               features={PLUS_FEATURES}
             />
           );

@@ -112,6 +112,19 @@ test('a deeper cut after a received adjustment shows only the remainder', async 
   ]);
 });
 
+test('an adjustment received for one of two units lowers paid by half as much', async () => {
+  const { services } = await createMarkedApp('received', {
+    receipts: [buildPurchase('2026-12-28', { quantity: 2 })],
+    offer: buildOffer({ limit: 1 }),
+  });
+
+  await services.catalog.storeOffers([DEEPER_OFFER]);
+
+  expect((await getDetails(services)).candidates).toMatchObject([
+    { paid: 1349, units: 2 },
+  ]);
+});
+
 test('a received adjustment and its imported slip count once', async () => {
   const { services } = await createMarkedApp('received');
 
