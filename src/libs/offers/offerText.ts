@@ -60,9 +60,9 @@ export function formatChannels({ channels }: Offer): string {
   return upperFirst(channels.join(', '));
 }
 
-/** "Limit 5" */
+/** "Limit 5", with a no-break space. */
 export function formatLimit({ limit }: Offer): string | null {
-  return limit === null ? null : `Limit ${limit}`;
+  return limit === null ? null : `Limit\u00A0${limit}`;
 }
 
 /** "Region: Northwest" */
