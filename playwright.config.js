@@ -12,6 +12,10 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
+  projects: [
+    { name: 'e2e', testMatch: '*.spec.js' },
+    { name: 'screenshots', testMatch: '*.capture.js' },
+  ],
   use: {
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
