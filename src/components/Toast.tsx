@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { dismissToast, useToastStore } from '../hooks/toastStore';
 import { useTheme } from '../hooks/useTheme';
@@ -8,26 +7,11 @@ import { floatingShadow, radius, spacing } from '../libs/theme/layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const DURATION_MS = 4000;
-const DURATION_WITH_ACTION_MS = 8000;
-
 /** Every Screen mounts one; only the focused screen's is visible. */
 export function Toast() {
   const { colors } = useTheme();
   const isFocused = useIsFocused();
   const toast = useToastStore(state => (isFocused ? state.toast : null));
-
-  useEffect(() => {
-    if (!toast) {
-      return undefined;
-    }
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      dismissToast,
-      toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [toast]);
 
   if (!toast) {
     return null;

@@ -71,10 +71,10 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
       <ScrollContent>
         <Column gap="xs">
           <Text role="heading" variant="headline">
-            See every price drop
+            See every match
           </Text>
           <Text color="secondaryText">
-            Your archive, spending, import and export stay free.
+            Your receipt archive always stays free.
           </Text>
         </Column>
         {plan.isError && (

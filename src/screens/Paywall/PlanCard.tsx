@@ -15,7 +15,7 @@ const PLUS_FEATURES = [
   'Every offer that matches what you buy',
   'Price adjustment details and deadlines',
   'Repeat buys with price history',
-  'Saved products, barcodes and deal alerts',
+  'Saved products and deal alerts',
 ];
 
 interface Props {
