@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { AccountSection } from './AccountSection';
 import { CameraSection } from './CameraSection';
 import { CatalogSection } from './CatalogSection';
@@ -7,7 +8,13 @@ import { StoreSection } from './StoreSection';
 import { SystemSection } from './SystemSection';
 import type { SectionProps } from './controls';
 
+/** Matches the media query in page.css. */
+const MIN_WINDOW_WIDTH = 900;
+
 export function Panel({ controls }: SectionProps) {
+  if (useWindowDimensions().width < MIN_WINDOW_WIDTH) {
+    return null;
+  }
   return (
     <>
       <h1>Developer panel</h1>

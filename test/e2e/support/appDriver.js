@@ -62,12 +62,20 @@ export function createAppDriver(page, { retailer, clock }) {
     await (await chooser).setFiles(files);
   }
 
+  async function scrollToEnd() {
+    const { width, height } = page.viewportSize();
+    await page.mouse.move(width / 2, height / 2);
+    await page.mouse.wheel(0, 100_000);
+  }
+
   return {
     launchApp,
     openHome,
     getByText,
     getButton,
     pressButton,
+    pressText: text => getByText(text).first().click(),
+    scrollToEnd,
     pickFiles,
     evaluateWithServices,
     setStatus,

@@ -7,8 +7,8 @@ import { createAppDriver } from './appDriver';
 
 export { expect };
 
-/** Chromium logs every failed request, including those that a test injects. */
-const NETWORK_LOG = /^Failed to load resource/;
+/** Chromium logs the request failures that tests inject, and Reanimated their motion setting. */
+const EXPECTED_LOG = /^(Failed to load resource|\[Reanimated\] Reduced motion)/;
 
 export const test = base.extend({
   /** The time at which the phone's and the retailer's clocks start. */
@@ -32,7 +32,7 @@ export const test = base.extend({
     page.on('pageerror', error => problems.push(error.stack));
     page.on('console', message => {
       const isProblem = ['error', 'warning'].includes(message.type());
-      if (isProblem && !NETWORK_LOG.test(message.text())) {
+      if (isProblem && !EXPECTED_LOG.test(message.text())) {
         problems.push(message.text());
       }
     });
