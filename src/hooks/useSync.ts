@@ -22,8 +22,7 @@ export function useConnectAccount() {
 /** The run belongs to the service, so it outlives the calling screen. */
 export function useSyncReceipts() {
   const { sync } = useServices();
-  return useMutation({ mutationFn: sync.syncReceipts, onError: showSaveError })
-    .mutate;
+  return useMutation({ mutationFn: sync.syncReceipts, onError: showSaveError });
 }
 
 export function useCancelSync() {

@@ -94,21 +94,19 @@ export function createSyncService({
     };
   }
 
-  async function performRun(signal: AbortSignal): Promise<void> {
-    const previous = await getSession();
-    if (!previous) {
-      return;
-    }
-    let session = previous;
+  function publishSession(session: SyncSession): void {
+    liveSession = session;
+    events.publish('sync');
+  }
 
-    function publishChanges(changes: Partial<SyncSession>) {
-      session = { ...session, ...changes };
-      liveSession = session;
-      events.publish('sync');
-    }
-
+  /** Publishes its progress, and returns the session in its final state. */
+  async function downloadNewReceipts(
+    previous: SyncSession,
+    signal: AbortSignal,
+  ): Promise<SyncSession> {
+    let session = { ...previous, ...NEW_RUN };
     try {
-      publishChanges(NEW_RUN);
+      publishSession(session);
       await updateSyncSession(database, session);
       const today = calendar.getToday();
       const checkpointDate = await downloadReceipts({
@@ -121,23 +119,34 @@ export function createSyncService({
         startDate: getListStartDate(previous.checkpointDate, today),
         endDate: today,
         previouslyUnreadable: previous.unreadableReceipts,
-        onProgress: publishChanges,
+        onProgress(progress) {
+          session = { ...session, ...progress };
+          publishSession(session);
+        },
       });
-      publishChanges({
+      await usage.incrementCounter('syncsCompleted');
+      return {
+        ...session,
         state: 'done',
         lastSyncAt: clock.getTime(),
         checkpointDate: checkpointDate ?? previous.checkpointDate,
-      });
-      await usage.incrementCounter('syncsCompleted');
+      };
     } catch (error) {
-      publishChanges(
-        signal.aborted
-          ? { state: 'idle' }
-          : { state: 'failed', failure: classifySyncError(error) },
-      );
+      return signal.aborted
+        ? { ...session, state: 'idle' }
+        : { ...session, state: 'failed', failure: classifySyncError(error) };
     }
-    // If this write fails, the next launch reports the run as interrupted.
-    await updateSyncSession(database, session).catch(noop);
+  }
+
+  async function performRun(signal: AbortSignal): Promise<void> {
+    const previous = await getSession();
+    if (previous) {
+      const session = await downloadNewReceipts(previous, signal);
+      // If this write fails, the next launch reports the run as interrupted.
+      await updateSyncSession(database, session).catch(noop);
+      // Published last, so that "Sync now" cannot join a run that has ended.
+      publishSession(session);
+    }
   }
 
   /** Resolves when the run ends; `getStatus` has its outcome. Joins an active run. */

@@ -28,7 +28,6 @@ export function classifyHttpStatus(status: number | undefined): SyncFailure {
   if (status === undefined || status === 408 || status >= 500) {
     return 'unavailable';
   }
-  // A browser reports a redirect that it did not follow as status 0.
   if (status < 400) {
     return 'redirected';
   }

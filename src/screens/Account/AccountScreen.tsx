@@ -8,11 +8,13 @@ import type { ScreenProps } from '../../types/navigation';
 import type { SyncStatus } from '../../types/sync';
 import { ConnectView } from './ConnectView';
 import { ProgressView } from './ProgressView';
+import { SignInButton } from './SignInButton';
 import { SummaryView } from './SummaryView';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const statusQuery = useSyncStatus();
-  const title = statusQuery.data?.session ? 'Account sync' : 'Connect account';
+  const isConnected = Boolean(statusQuery.data?.session);
+  const canConnect = statusQuery.data?.isAvailable && !isConnected;
   const openImport = () => navigation.replace('Import');
 
   function renderStatus({ isAvailable, isCancelling, session }: SyncStatus) {
@@ -28,7 +30,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
       );
     }
     if (!session) {
-      return <ConnectView onImport={openImport} />;
+      return <ConnectView />;
     }
     return session.state === 'running' ? (
       <ProgressView run={session} isCancelling={isCancelling} />
@@ -38,7 +40,23 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   }
 
   return (
-    <Screen header={<Header title={title} />}>
+    <Screen
+      header={
+        <Header title={isConnected ? 'Account sync' : 'Connect account'} />
+      }
+      footer={
+        canConnect && (
+          <>
+            <SignInButton label="Sign in with the retailer" />
+            <Button
+              variant="link"
+              label="Import files instead"
+              onPress={openImport}
+            />
+          </>
+        )
+      }
+    >
       <QueryView query={statusQuery}>{renderStatus}</QueryView>
     </Screen>
   );

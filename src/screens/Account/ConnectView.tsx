@@ -1,15 +1,13 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { InfoRow } from '../../components/InfoRow';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { INDEPENDENCE_DISCLAIMER } from '../../libs/disclaimers';
 import { spacing } from '../../libs/theme/layout';
-import { SignInButton } from './SignInButton';
 import { StatusHeading } from './StatusHeading';
 
-export function ConnectView({ onImport }: { onImport(): void }) {
+export function ConnectView() {
   return (
     <ScrollContent>
       <Column gap="xl" justify="center" style={styles.introduction}>
@@ -37,17 +35,9 @@ export function ConnectView({ onImport }: { onImport(): void }) {
           />
         </Column>
       </Column>
-      <Column gap="sm">
-        <SignInButton label="Sign in with the retailer" />
-        <Button
-          variant="link"
-          label="Import files instead"
-          onPress={onImport}
-        />
-        <Text variant="caption" align="center">
-          {INDEPENDENCE_DISCLAIMER}
-        </Text>
-      </Column>
+      <Text variant="caption" align="center">
+        {INDEPENDENCE_DISCLAIMER}
+      </Text>
     </ScrollContent>
   );
 }

@@ -1,31 +1,30 @@
-import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
+import { Figure } from '../../components/Figure';
 import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { formatInteger } from '../../libs/text';
-import { spacing } from '../../libs/theme/layout';
 import type { SyncProgress } from '../../types/sync';
 
 export function RunCounts({ progress }: { progress: SyncProgress }) {
-  const counts = [
-    { label: 'Added', count: progress.addedCount },
-    { label: 'Already had', count: progress.duplicateCount },
-    { label: 'Unreadable', count: progress.unreadableReceipts.length },
-  ];
+  const { addedCount, duplicateCount, unreadableReceipts } = progress;
   return (
-    <Row wrap gap="sm" align="stretch">
-      {counts.map(({ label, count }) => (
-        <Card key={label} style={styles.tile}>
-          <Text variant="caption">{label}</Text>
-          <Text isNumeric variant="title">
-            {formatInteger(count)}
-          </Text>
-        </Card>
-      ))}
-    </Row>
+    <Card>
+      <Row wrap gap="sm">
+        <Figure
+          align="center"
+          label="Added"
+          value={formatInteger(addedCount)}
+        />
+        <Figure
+          align="center"
+          label="Already had"
+          value={formatInteger(duplicateCount)}
+        />
+        <Figure
+          align="center"
+          label="Unreadable"
+          value={formatInteger(unreadableReceipts.length)}
+        />
+      </Row>
+    </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '28%', gap: 0, paddingHorizontal: spacing.md },
-});

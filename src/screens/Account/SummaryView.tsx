@@ -39,7 +39,7 @@ function getStatusIcon({ state, failure }: SyncRun): StatusIcon {
 export function SummaryView({ session, onImport }: Props) {
   const navigation = useAppNavigation();
   const now = useNow();
-  const syncReceipts = useSyncReceipts();
+  const syncMutation = useSyncReceipts();
   const { state, failure, lastSyncAt, unreadableReceipts } = session;
   const hasFailed = state === 'failed';
 
@@ -64,7 +64,8 @@ export function SummaryView({ session, onImport }: Props) {
           <Button
             icon="sync-outline"
             label={hasFailed ? 'Try again' : 'Sync now'}
-            onPress={syncReceipts}
+            isBusy={syncMutation.isPending}
+            onPress={syncMutation.mutate}
           />
         )}
         <Button
@@ -79,7 +80,7 @@ export function SummaryView({ session, onImport }: Props) {
       <Column>
         <ListRow
           icon="time-outline"
-          title="Last full sync"
+          title="Last completed sync"
           value={lastSyncAt === null ? 'not yet' : formatAge(lastSyncAt, now)}
         />
         <Divider />

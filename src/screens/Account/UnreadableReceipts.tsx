@@ -34,8 +34,8 @@ export function UnreadableReceipts({
           />
         ))}
       <Footnote>
-        The next sync tries again. You can also save a receipt from the
-        retailer's website and import it.
+        The next sync tries again. You can also save a warehouse receipt from
+        the retailer's website and import it.
       </Footnote>
     </Column>
   );

@@ -22,6 +22,15 @@ interface PostRequest {
   body: string;
 }
 
+/**
+ * Only a standard fetch honors `maxRedirects`. React Native's polyfill does not,
+ * and would also send cookies, so a phone uses XMLHttpRequest and its native
+ * project disables redirects for POST; see docs/account-sync.md.
+ */
+function selectAdapter(): 'fetch' | 'xhr' {
+  return 'redirect' in Request.prototype ? 'fetch' : 'xhr';
+}
+
 function describeFailedAttempt(error: unknown): FailedAttempt {
   if (!isAxiosError(error)) {
     return { failure: 'unknown', retryAfterMs: 0 };
@@ -51,9 +60,7 @@ export function createTransport({
     });
     const response = await client.post<unknown>(url, body, {
       headers,
-      // XMLHttpRequest always follows redirects. On a phone fetch does too, so
-      // the native projects disable them for POST; see docs/account-sync.md.
-      adapter: ['http', 'fetch'],
+      adapter: selectAdapter(),
       maxRedirects: 0,
     });
     return response.data;

@@ -1,6 +1,5 @@
 import { range } from 'es-toolkit';
 import { generateAccountReceipt } from '../../../dev/generators/accountReceipts';
-import { accountFaults } from '../../../dev/retailer/account/faultRule';
 import { createFuelReceipt } from '../../../dev/retailer/account/receipts';
 import { isReconnectRequired } from '../../../src/libs/sync/failures';
 import {
@@ -145,7 +144,7 @@ describe('a failure in mid-run', () => {
     });
   });
 
-  test('two receipts that always fail do not block older ones for good', async () => {
+  test('two receipts that always fail do not block older ones permanently', async () => {
     const app = await createSignedInApp({ receiptCount: 5 });
     const rule = { fault: 'serverError', call: 'detail', faultCount: 6 };
     app.account.setFault(rule);
@@ -179,6 +178,15 @@ describe('a failure in mid-run', () => {
 
 describe('the next sync completes the archive', () => {
   const RUN_CALLS = ['list', 'token', 'list', 'detail', 'detail', 'detail'];
+  /** Each other fault takes the same code path as one of these. */
+  const FAULTS = [
+    'unauthorized',
+    'rateLimited',
+    'serverError',
+    'badArgument',
+    'graphqlErrors',
+    'noLines',
+  ];
 
   /** Two receipts are older than the 45-day overlap, so a wrong checkpoint loses them. */
   async function createAppWithExpiredToken() {
@@ -203,9 +211,7 @@ describe('the next sync completes the archive', () => {
   describe.each([...RUN_CALLS.entries()])(
     'at request %i (%s)',
     requestIndex => {
-      const immediateFaults = accountFaults.filter(fault => fault !== 'hang');
-
-      test.each(immediateFaults)('after %s', async fault => {
+      test.each(FAULTS)('after %s', async fault => {
         const app = await createAppWithExpiredToken();
         app.account.setFault({ fault, skipCount: requestIndex });
         const { failure } = await app.runSync();

@@ -131,6 +131,22 @@ describe('a first sync', () => {
     expect(app.listCalls()).toEqual(['list', 'detail']);
   });
 
+  test('a call made as soon as the run reports its end starts a new run', async () => {
+    const app = await createSignedInApp({ receiptCount: 1 });
+    await new Promise(resolve => {
+      app.services.events.subscribe(['sync'], async () => {
+        if ((await app.getSession()).state === 'done') {
+          resolve();
+        }
+      });
+      app.services.sync.syncReceipts();
+    });
+
+    await app.runSync();
+
+    expect(app.listCalls()).toEqual(['list']);
+  });
+
   test('its summary survives a restart', async () => {
     const app = await createSignedInApp();
     app.account.setFault({ fault: 'noLines', call: 'detail', faultCount: 1 });
