@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import { mkdirSync, rmSync } from 'node:fs';
 import { isHermesAvailable } from '../hermes/binaries';
 import { checkAndroidProject } from './androidProject';
@@ -7,6 +8,7 @@ import { checkBundles, checkBytecode } from './bundles';
 import { checkNativeModules } from './nativeModules';
 import { checkHermesParity } from './parity';
 import { OUTPUT_DIRECTORY } from './project';
+import { checkSqliteVersion } from './sqliteVersion';
 import { checkXcodeProject } from './xcodeProject';
 
 interface Check {
@@ -22,6 +24,7 @@ const checks: Check[] = [
   { name: 'Codegen and native modules', runCheck: checkNativeModules },
   { name: 'Xcode project', runCheck: checkXcodeProject },
   { name: 'Android project', runCheck: checkAndroidProject },
+  { name: 'SQLite version', runCheck: checkSqliteVersion },
   { name: 'Metro bundles', runCheck: checkBundles },
   { name: 'Hermes bytecode', runCheck: checkBytecode, isHermesRequired: true },
   {
@@ -50,9 +53,12 @@ async function reportCheck({ name, runCheck, isHermesRequired }: Check) {
 /** An argument selects the checks whose name contains it. */
 async function main() {
   const nameFilter = process.argv[2] ?? '';
+  const selectedChecks = checks.filter(({ name }) => name.includes(nameFilter));
+  assert(selectedChecks.length > 0, `No check name contains "${nameFilter}"`);
+
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  for (const check of checks.filter(({ name }) => name.includes(nameFilter))) {
+  for (const check of selectedChecks) {
     await reportCheck(check);
   }
 }
