@@ -27,7 +27,12 @@ export const browserSqlite: SqliteDriver = {
     if (!hasTabLock) {
       await acquireTabLock();
     }
-    return createConnection(await openAsync({ name: 'haulbook.db' }));
+    const database = await openAsync({ name: 'haulbook.db' });
+    // The OPFS VFS always reports a reserved lock, so SQLite never rolls back a
+    // hot journal after a crash. WAL needs no such check, but exclusive locking.
+    await database.execute('PRAGMA locking_mode = EXCLUSIVE');
+    await database.execute('PRAGMA journal_mode = WAL');
+    return createConnection(database);
   },
   openInMemory: () => openAsync({ name: ':memory:' }).then(createConnection),
 };
