@@ -14,6 +14,7 @@ interface CategoryOverride {
 
 /** Words that move a product to another aisle: a dried mango is not produce. */
 const OVERRIDES: CategoryOverride[] = [
+  { words: 'dog cat puppy kitten pet', from: ['meat'], to: 'household' },
   {
     words: 'frozen breaded battered tempura panko crispy patty',
     from: ['produce', 'meat', 'deli'],
@@ -26,7 +27,7 @@ const OVERRIDES: CategoryOverride[] = [
     to: 'pantry',
   },
   {
-    words: 'ground granulated minced diced cup bite strip roll',
+    words: 'ground granulated minced diced cup bite strip roll variety',
     from: ['produce'],
     to: 'pantry',
   },
@@ -57,8 +58,41 @@ const OVERRIDES: CategoryOverride[] = [
   },
 ];
 
-/** "24/12OZ": a case of cans or bottles. */
-const CASE_PACK = /\b(12|15|18|24|30|32|35|36|40|48)\s?\/\s?\d/;
+/** Sizes that suggest a category when the words leave it open. */
+const SIZE_PATTERNS: [RegExp, Category][] = [
+  // A case of cans or bottles: "24/12OZ".
+  [/(12|15|18|24|30|32|35|36|40|48)\s?\/\s?\d/, 'drinks'],
+  [/1\.75\s?l|750\s?ml/i, 'drinks'],
+  [/\d\s?mg|\d{3}\s?ct/i, 'health'],
+  [/\b\d%/, 'dairy'],
+  [/\d\s?(x\s?\d|"|'|ft\b|in\b|qt\b)/i, 'home'],
+];
+const MIN_HEAD_CONFIDENCE = 0.8;
+
+const FROZEN_PRODUCE = /berry|broccoli|green bean|vegetable/;
+
+function getHeadCategory(name: string, { head }: NameAnalysis): Category {
+  const isCertain = head && head.confidence >= MIN_HEAD_CONFIDENCE;
+  const sizeCategory = isCertain
+    ? null
+    : SIZE_PATTERNS.find(([pattern]) => pattern.test(name))?.[1];
+  return sizeCategory ?? head?.term.category ?? 'other';
+}
+
+/** Receipts print the store brand on frozen and preserved goods, rarely on fresh ones. */
+function getStoreBrandCategory({ head, matches }: NameAnalysis) {
+  const hasStoreBrand = matches.some(
+    ({ term }) => term.role === 'brand' && term.category === null,
+  );
+  if (!hasStoreBrand || head?.term.role !== 'product') {
+    return null;
+  }
+  const { category, names } = head.term;
+  if (category === 'produce') {
+    return FROZEN_PRODUCE.test(names[0].text) ? 'frozen' : 'pantry';
+  }
+  return category === 'meat' ? 'frozen' : null;
+}
 
 /** Raw meat is sold plain; with another ingredient, it is a prepared dish. */
 function isMeatDish({ head, matches }: NameAnalysis): boolean {
@@ -76,9 +110,7 @@ function isMeatDish({ head, matches }: NameAnalysis): boolean {
 /** Categorizes an abbreviated receipt name or a full product name. */
 export const getCategoryByName = memoize((name: string): Category => {
   const analysis = analyzeName(name);
-  const headCategory =
-    analysis.head?.term.category ?? (CASE_PACK.test(name) ? 'drinks' : 'other');
-  const category = isMeatDish(analysis) ? 'deli' : headCategory;
+  const category = isMeatDish(analysis) ? 'deli' : getHeadCategory(name, analysis);
   const stems = analysis.segments.map(
     segment => segment.expansions[0]?.phrase.key,
   );
@@ -87,5 +119,6 @@ export const getCategoryByName = memoize((name: string): Category => {
       from.includes(category) &&
       words.split(' ').some(word => stems.includes(stemWord(word))),
   );
-  return override?.to ?? category;
+  const isFresh = category === 'produce' || category === 'meat';
+  return override?.to ?? (isFresh ? getStoreBrandCategory(analysis) : null) ?? category;
 });

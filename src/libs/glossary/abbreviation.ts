@@ -5,7 +5,7 @@ const BASE_SCORES = [0, 0.1, 0.3, 0.45, 0.6, 0.7];
 const LONG_FRAGMENT_SCORE = 0.75;
 const COVERAGE_WEIGHT = 0.25;
 const NO_VOWEL_BONUS = 0.05;
-const MIXED_VOWEL_PENALTY = 0.1;
+const MIXED_VOWEL_PENALTY = 0.5;
 const DROPPED_CONSONANT_PENALTY = 0.15;
 export const MAX_ABBREVIATION_SCORE = 0.95;
 
@@ -65,7 +65,9 @@ export function scoreAbbreviation(fragment: string, word: string): number {
     score += NO_VOWEL_BONUS;
   } else {
     // A fragment that keeps a vowel may be a word of its own: "bold", "boiled".
-    score -= MIXED_VOWEL_PENALTY * (droppedVowelCount + droppedConsonantCount);
+    score -=
+      (MIXED_VOWEL_PENALTY * (droppedVowelCount + droppedConsonantCount)) /
+      fragment.length;
   }
   return Math.min(score, MAX_ABBREVIATION_SCORE);
 }

@@ -1,9 +1,22 @@
+import type { Category } from '../../types/category';
+import { MAX_ABBREVIATION_SCORE } from './abbreviation';
 import { convertWordToPhrase } from './expansions';
 import { selectHead } from './head';
 import { matchPhrases, type PhraseMatch } from './phrases';
 import { segmentName } from './segments';
 import type { Expansion, NameAnalysis, TermMatch, TextRange } from './types';
 import { getGlossary } from '.';
+
+const FOOD_CATEGORIES = new Set<Category>([
+  'produce',
+  'meat',
+  'dairy',
+  'bakery',
+  'deli',
+  'frozen',
+  'pantry',
+  'drinks',
+]);
 
 /** The expansions that `phraseMatches` give the segment at `index`. */
 function listPhraseWords(
@@ -14,6 +27,39 @@ function listPhraseWords(
     const word = phrase.words[index - firstIndex];
     return word ? [{ phrase: convertWordToPhrase(word), confidence }] : [];
   });
+}
+
+/** Drops guessed food words from a non-food name and the reverse: "GILLETTE CRT" has no carrot. */
+function removeContradictions({
+  segments,
+  matches,
+  head,
+}: NameAnalysis): NameAnalysis {
+  const { termsByKey } = getGlossary();
+  const headCategory = head?.term.category;
+
+  function isConsistent({ phrase, confidence }: Expansion): boolean {
+    const term = termsByKey.get(phrase.key);
+    return (
+      confidence > MAX_ABBREVIATION_SCORE ||
+      !headCategory ||
+      !term?.category ||
+      term.role === 'hint' ||
+      FOOD_CATEGORIES.has(term.category) === FOOD_CATEGORIES.has(headCategory)
+    );
+  }
+
+  return {
+    segments: segments.map(segment =>
+      head && segment.start >= head.start && segment.end <= head.end
+        ? segment
+        : { ...segment, expansions: segment.expansions.filter(isConsistent) },
+    ),
+    matches: matches.filter(
+      match => match.start === head?.start || isConsistent(match),
+    ),
+    head,
+  };
 }
 
 /** Resolves a receipt name or a full product name into glossary words and terms. */
@@ -47,5 +93,6 @@ export function analyzeName(name: string): NameAnalysis {
     }
   }
 
-  return { segments, matches, head: selectHead(name, matches) };
+  const head = selectHead(name, matches);
+  return removeContradictions({ segments, matches, head });
 }

@@ -127,7 +127,7 @@ export function createGlossaryCompiler() {
     return (
       /^[a-z]{3}/.test(stem) &&
       !glossary.termsByKey.has(stem) &&
-      !glossary.expansionsByAbbreviation.has(spelling)
+      ![stem, spelling].some(text => glossary.expansionsByAbbreviation.has(text))
     );
   }
 

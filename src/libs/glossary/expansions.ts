@@ -5,7 +5,7 @@ import {
   MAX_ABBREVIATION_SCORE,
   scoreAbbreviation,
 } from './abbreviation';
-import { stemWord } from './tokens';
+import { isNumeric, stemWord } from './tokens';
 import type { Expansion, Phrase, Word } from './types';
 import { getGlossary } from '.';
 
@@ -13,9 +13,12 @@ const MIN_FRAGMENT_LENGTH = 3;
 const MIN_CONFIDENCE = 0.55;
 const MAX_EXPANSION_COUNT = 6;
 const LISTED_CONFIDENCE = 0.96;
+const TWO_LETTER_PRODUCT_CONFIDENCE = 0.8;
 const UNIQUE_PREFIX_CONFIDENCE = 0.75;
 /** Applied to every expansion after the best one. */
 const ALTERNATIVE_FACTOR = 0.85;
+/** Unlisted meanings of a listed abbreviation count only if a phrase confirms them. */
+const UNLISTED_FACTOR = 0.6;
 
 /** Every prefix of the skeleton, and the skeleton without one inner consonant. */
 function listSkeletonKeys(word: Word): Set<string> {
@@ -49,7 +52,7 @@ function getFrequencyBonus(word: Word): number {
 }
 
 function inferExpansions(fragment: string): Expansion[] {
-  if (fragment.length < MIN_FRAGMENT_LENGTH) {
+  if (fragment.length < MIN_FRAGMENT_LENGTH || isNumeric(fragment)) {
     return [];
   }
   const words = getWordsBySkeleton(fragment.charAt(0));
@@ -71,8 +74,21 @@ function inferExpansions(fragment: string): Expansion[] {
 }
 
 function getListedExpansions(fragment: string): Expansion[] {
-  const phrases = getGlossary().expansionsByAbbreviation.get(fragment) ?? [];
-  return phrases.map(phrase => ({ phrase, confidence: LISTED_CONFIDENCE }));
+  const { expansionsByAbbreviation, termsByKey } = getGlossary();
+  return (expansionsByAbbreviation.get(fragment) ?? []).map(phrase => ({
+    phrase,
+    confidence:
+      fragment.length === 2 && termsByKey.get(phrase.key)?.category
+        ? TWO_LETTER_PRODUCT_CONFIDENCE
+        : LISTED_CONFIDENCE,
+  }));
+}
+
+export function scaleConfidence(
+  { phrase, confidence }: Expansion,
+  factor: number,
+): Expansion {
+  return { phrase, confidence: confidence * factor };
 }
 
 function listCandidates(fragment: string): Expansion[] {
@@ -86,7 +102,10 @@ function listCandidates(fragment: string): Expansion[] {
     return [{ phrase: convertWordToPhrase(word), confidence }, ...listed];
   }
   if (listed.length > 0) {
-    return listed;
+    const unlisted = inferExpansions(fragment).map(expansion =>
+      scaleConfidence(expansion, UNLISTED_FACTOR),
+    );
+    return [...listed, ...unlisted];
   }
   const singular = fragment.endsWith('s') ? fragment.slice(0, -1) : '';
   return [
@@ -103,8 +122,5 @@ export const expandFragment = memoize((fragment: string): Expansion[] => {
   );
   return uniqBy(candidates, ({ phrase }) => phrase.key)
     .slice(0, MAX_EXPANSION_COUNT)
-    .map(({ phrase, confidence }, index) => ({
-      phrase,
-      confidence: index === 0 ? confidence : confidence * ALTERNATIVE_FACTOR,
-    }));
+    .map((expansion, index) => scaleConfidence(expansion, index === 0 ? 1 : ALTERNATIVE_FACTOR));
 });

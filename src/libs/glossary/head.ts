@@ -11,6 +11,7 @@ const SAME_CATEGORY_BONUS = 0.1;
 const MIN_HEAD_CONFIDENCE = 0.55;
 /** Less certain matches do not affect the choice among the others. */
 const MIN_CONTEXT_CONFIDENCE = 0.75;
+const CERTAIN_CONFIDENCE = 0.9;
 const CLAUSE_BOUNDARY = /[,(]|\b(with|for|in)\b|\bw\//i;
 
 /** Whether `term` is a product that more often describes another: lemon, chicken, honey. */
@@ -31,6 +32,10 @@ function isModifier(term: Term, next: Term): boolean {
   );
 }
 
+function isCertainProduct({ term, confidence }: TermMatch): boolean {
+  return term.role === 'product' && confidence >= CERTAIN_CONFIDENCE;
+}
+
 function scoreCandidate(
   candidate: TermMatch,
   context: TermMatch[],
@@ -42,7 +47,7 @@ function scoreCandidate(
     other => other.term.category === term.category,
   );
   // "Kerrygold cheese" is cheese, whatever else the brand makes.
-  if (term.role === 'brand' && siblings.some(isProduct)) {
+  if (term.role === 'brand' && siblings.some(isCertainProduct)) {
     return 0;
   }
   const isPreceding = others.some(
@@ -59,10 +64,6 @@ function scoreCandidate(
     (isPreceding ? PRECEDING_FACTOR : 1) *
     (start > firstClauseEnd ? LATER_CLAUSE_FACTOR : 1)
   );
-}
-
-function isProduct(match: TermMatch): boolean {
-  return match.term.role === 'product';
 }
 
 /** Whether `term` says more precisely what `head` says: "cheddar cheese", "Dawn soap". */

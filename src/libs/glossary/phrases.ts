@@ -10,6 +10,7 @@ export interface PhraseMatch extends Expansion {
 
 /** Words that form a known name confirm each other: this share of the doubt remains. */
 const REMAINING_DOUBT = 0.5;
+const MIN_TRUNCATION_LENGTH = 4;
 
 function scoreSegment(segment: Segment, word: Word, isLast: boolean): number {
   const { text, expansions } = segment;
@@ -18,9 +19,14 @@ function scoreSegment(segment: Segment, word: Word, isLast: boolean): number {
     return expansion?.confidence ?? 1;
   }
   // The receipt's column width can cut the last word anywhere.
-  const isTruncated = isLast && word.spelling.startsWith(text);
-  const isResolved = (expansions[0]?.confidence ?? 0) > 0.95;
-  return isTruncated || (text.length > 1 && !isResolved)
+  const isTruncated =
+    word.spelling.startsWith(text) &&
+    (isLast || text.length >= MIN_TRUNCATION_LENGTH);
+  const isAbbreviation =
+    expansions.length === 0
+      ? text.length > 1
+      : text.length > 2 && expansions[0]?.confidence !== 1;
+  return isTruncated || isAbbreviation
     ? scoreAbbreviation(text, word.spelling)
     : 0;
 }

@@ -5,9 +5,9 @@ import type { Segment, TermMatch } from './types';
 
 const MIN_CONFIDENCE = 0.88;
 /** An alternative this close to the best expansion makes a segment ambiguous. */
-const AMBIGUITY_RATIO = 0.82;
+const AMBIGUITY_RATIO = 0.72;
 /** Units that everyone reads in their short form. */
-const UNITS = new Set('ct g gal kg l lb lbs mg ml oz pk qt x'.split(' '));
+const UNITS = new Set('ct g gal kg l lb lbs mg ml oz pk qt x xl'.split(' '));
 
 /** The words for `segment`, or null if they are not certain. */
 function spellSegment({ text, expansions }: Segment): string | null {
@@ -50,10 +50,13 @@ export function formatReadableName(name: string): string | null {
     }
     const separator = name.slice(segment.end, segments[index + 1]?.start);
     hasExpansion ||= spelling !== segment.text;
-    readableName += isBrandSegment(segment, matches)
+    readableName += spelling.length === 1 || isBrandSegment(segment, matches)
       ? spelling.replace(/\S+/g, upperFirst)
       : spelling;
-    readableName += separator.replace(/[*.]/g, '').toLowerCase() || ' ';
+    // A letter and its number stay together: "D3".
+    const defaultSeparator = /^[a-z]$/.test(segment.text) ? '' : ' ';
+    readableName +=
+      separator.replace(/[*.]+/g, ' ').toLowerCase() || defaultSeparator;
   }
-  return hasExpansion ? upperFirst(readableName.trim()) : null;
+  return hasExpansion ? upperFirst(readableName.replace(/\s+/g, ' ').trim()) : null;
 }

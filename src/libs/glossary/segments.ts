@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit';
-import { expandFragment } from './expansions';
+import { expandFragment, scaleConfidence } from './expansions';
 import { isNumeric, tokenizeText } from './tokens';
 import type { Segment } from './types';
 
@@ -19,16 +19,22 @@ const SHORT_PART_FACTORS = [0, 0, 0.7, 0.85];
 /** Applied to the known parts of a word that also has an unknown part. */
 const PARTIAL_SPLIT_FACTOR = 0.75;
 
-function getUnknownCost(text: string): number {
-  return PART_COST + UNKNOWN_LETTER_COST * text.length;
+/** A short end of `word` may be a word that the receipt's column width cut off. */
+function isTruncatedEnd(text: string, word: string): boolean {
+  return text.length <= 2 && word.endsWith(text);
 }
 
-function getPartCost({ text, expansions }: Part, isWholeWord: boolean): number {
+function getPartCost({ text, expansions }: Part, word: string): number {
   const confidence = expansions[0]?.confidence;
   if (confidence === undefined) {
-    return getUnknownCost(text) + (isWholeWord ? 0 : UNKNOWN_REMAINDER_COST);
+    const isRemainder = text !== word && !isTruncatedEnd(text, word);
+    return (
+      PART_COST +
+      UNKNOWN_LETTER_COST * text.length +
+      (isRemainder ? UNKNOWN_REMAINDER_COST : 0)
+    );
   }
-  const factor = isWholeWord ? 1 : SHORT_PART_FACTORS[text.length] ?? 1;
+  const factor = text === word ? 1 : SHORT_PART_FACTORS[text.length] ?? 1;
   return PART_COST + (1 - confidence * factor) * text.length;
 }
 
@@ -40,7 +46,7 @@ function findCheapestSplit(word: string): Part[] {
     splitsByLength.forEach((prefix, start) => {
       const text = word.slice(start, end);
       const part = { text, expansions: expandFragment(text) };
-      const cost = prefix.cost + getPartCost(part, text === word);
+      const cost = prefix.cost + getPartCost(part, word);
       if (cost < best.cost) {
         best = { parts: [...prefix.parts, part], cost };
       }
@@ -52,27 +58,18 @@ function findCheapestSplit(word: string): Part[] {
 
 /** "ksorgwhlemlk" → ks, org, whle, mlk */
 const splitWord = memoize((word: string): Part[] => {
-  if (isNumeric(word) || word.length > MAX_SPLIT_LENGTH) {
-    return [{ text: word, expansions: [] }];
-  }
   const wholeWord = { text: word, expansions: expandFragment(word) };
-  if (getPartCost(wholeWord, true) <= 2 * PART_COST) {
+  // No split costs less than its two parts' fixed costs.
+  const isCheapest = getPartCost(wholeWord, word) <= 2 * PART_COST;
+  if (isCheapest || isNumeric(word) || word.length > MAX_SPLIT_LENGTH) {
     return [wholeWord];
   }
   const parts = findCheapestSplit(word);
-  const hasUnknownPart = parts.some(
-    ({ text, expansions }, index) =>
-      expansions.length === 0 &&
-      // A short last part is a word that the column width cut off.
-      (text.length > 2 || index < parts.length - 1),
-  );
+  const hasUnknownPart = parts.some(({ text, expansions }) => expansions.length === 0 && !isTruncatedEnd(text, word));
   const factor = hasUnknownPart ? PARTIAL_SPLIT_FACTOR : 1;
   return parts.map(({ text, expansions }) => ({
     text,
-    expansions: expansions.map(({ phrase, confidence }) => ({
-      phrase,
-      confidence: confidence * factor,
-    })),
+    expansions: expansions.map(expansion => scaleConfidence(expansion, factor)),
   }));
 });
 

@@ -52,7 +52,7 @@ export function stemWord(word: string): string {
   return (
     IRREGULAR_PLURALS.get(word) ??
     word
-      .replace(/(..[^s])s$/, '$1')
+      .replace(/(..[^su])s$/, '$1')
       .replace(/(..i|...o|ch|sh|ss|x)e$/, '$1')
       .replace(/(.[^aeiou])y$/, '$1i')
   );

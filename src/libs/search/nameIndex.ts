@@ -3,7 +3,7 @@ import { preloadGlossary } from '../glossary';
 import { tokenizeText } from '../glossary/tokens';
 import { yieldToEventLoop } from '../scheduling';
 import { createInvertedIndex } from './invertedIndex';
-import { listQueryVariants, removeDescriptors } from './queryVariants';
+import { generalizeWords, listQueryVariants, removeDescriptors } from './queryVariants';
 import { rankEntries } from './ranking';
 import { scoreEntries } from './scoring';
 import { correctTypo } from './typos';
@@ -89,7 +89,7 @@ export function createNameIndex<Document extends NamedDocument>() {
     };
   }
 
-  /** If `query` matches nothing, corrects its typos, then drops its descriptors. */
+  /** If `query` matches nothing, corrects typos, drops descriptors and generalizes, in turn. */
   function searchNames(query: string): NameResults<Document> {
     let words = tokenizeText(query)
       .slice(0, MAX_QUERY_WORD_COUNT)
@@ -100,7 +100,7 @@ export function createNameIndex<Document extends NamedDocument>() {
     }
     const correctTypos = (typedWords: string[]) =>
       typedWords.map(word => correctTypo(word, index.vocabulary));
-    for (const rewriteWords of [correctTypos, removeDescriptors]) {
+    for (const rewriteWords of [correctTypos, removeDescriptors, generalizeWords]) {
       const previousWords = words;
       words = rewriteWords(previousWords);
       const results = isEqual(words, previousWords) ? null : searchWords(words);

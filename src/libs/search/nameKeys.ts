@@ -1,7 +1,7 @@
 import { listAncestors } from '../glossary';
 import { analyzeName } from '../glossary/analyzer';
 import { stemWord, tokenizeText } from '../glossary/tokens';
-import type { Term, TermMatch, TextRange } from '../glossary/types';
+import type { Segment, Term, TermMatch, TextRange } from '../glossary/types';
 
 /** A word or phrase by which a name is found, and the part of the name that gives it. */
 export interface NameKey extends TextRange {
@@ -15,6 +15,7 @@ export interface NameKey extends TextRange {
   isImplied: boolean;
 }
 
+const MIN_WEIGHT = 0.5;
 const SYNONYM_WEIGHT = 0.97;
 const PARENT_WEIGHT = 0.94;
 const ANCESTOR_WEIGHT = 0.9;
@@ -22,6 +23,15 @@ const ANCESTOR_WEIGHT = 0.9;
 function createWordKey(key: string, weight: number, range: TextRange): NameKey {
   const { start, end } = range;
   return { key, weight, isIdentity: false, isImplied: false, start, end };
+}
+
+function listSegmentKeys(segment: Segment): NameKey[] {
+  if (segment.expansions.length === 0) {
+    return [createWordKey(stemWord(segment.text), 1, segment)];
+  }
+  return segment.expansions.flatMap(({ phrase, confidence }) =>
+    phrase.words.map(({ stem }) => createWordKey(stem, confidence, segment)),
+  );
 }
 
 function listTermKeys(match: TermMatch, head: TermMatch | null): NameKey[] {
@@ -61,13 +71,7 @@ export function listNameKeys(name: string): NameKey[] {
     ...tokenizeText(name).map(token =>
       createWordKey(stemWord(token.text), 1, token),
     ),
-    ...segments.flatMap(segment =>
-      segment.expansions.length === 0
-        ? createWordKey(stemWord(segment.text), 1, segment)
-        : segment.expansions.map(({ phrase, confidence }) =>
-            createWordKey(phrase.key, confidence, segment),
-          ),
-    ),
+    ...segments.flatMap(listSegmentKeys),
     ...matches.flatMap(match => listTermKeys(match, head)),
-  ];
+  ].filter(({ weight }) => weight >= MIN_WEIGHT);
 }

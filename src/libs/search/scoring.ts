@@ -26,7 +26,7 @@ const LAST_WORD_BONUS = 0.15;
 const COVERAGE_BONUS = 0.1;
 /** For a phrase of which only the first words are typed: "toilet" for toilet paper. */
 const PARTIAL_PHRASE_FACTOR = 0.8;
-/** Shorter queries would match most of the index through kinds and synonyms. */
+/** As prefixes, shorter queries would match most of the index through kinds and synonyms. */
 const MIN_IMPLIED_QUERY_LENGTH = 3;
 
 /** The indexes of distinct query words that match `stems` in turn, up to the first miss. */
@@ -84,13 +84,13 @@ function matchLists<Entry>(
 function scoreWord<Entry>(
   listMatches: ListMatch<Entry>[],
   candidates: Map<Entry, EntryScore> | null,
-  canUseImplied: boolean,
+  isShortQuery: boolean,
 ): Map<Entry, EntryScore> {
   const entryScores = new Map<Entry, EntryScore>();
   for (const { list, score, identityBonus: listBonus } of listMatches) {
     list.postings.forEach((posting, entry) => {
       if (
-        (posting.isImplied && !canUseImplied) ||
+        (posting.isImplied && isShortQuery && score < 1) ||
         (candidates && !candidates.has(entry))
       ) {
         return;
@@ -114,12 +114,12 @@ export function scoreEntries<Entry>(
   words: string[],
   index: InvertedIndex<Entry>,
 ): ScoredEntries<Entry> {
-  const canUseImplied = words.join('').length >= MIN_IMPLIED_QUERY_LENGTH;
+  const isShortQuery = words.join('').length < MIN_IMPLIED_QUERY_LENGTH;
   const listMatchesByWord = matchLists(words, index);
   let totals: Map<Entry, EntryScore> | null = null;
   for (const listMatches of listMatchesByWord) {
     const previousTotals: Map<Entry, EntryScore> | null = totals;
-    totals = scoreWord(listMatches, previousTotals, canUseImplied);
+    totals = scoreWord(listMatches, previousTotals, isShortQuery);
     totals.forEach((total, entry) => {
       const previous = previousTotals?.get(entry);
       if (previous) {

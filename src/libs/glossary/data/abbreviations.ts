@@ -6,12 +6,14 @@
 export const abbreviations = `
 advanced: adv
 albacore: alb
+all purpose: ap
 almond: alm, almd
 aluminum: alum
 american: amer
 antibiotic free: abf
 apple: apl, appl
 apple cider vinegar: acv
+arm hammer: ah
 assorted: asst, asstd, ast, astd
 atlantic: atl
 avocado: avo, avoc
@@ -20,6 +22,7 @@ bag: bg
 banana: ban, bnna
 bar: br
 barbecue: bbq
+basil: bas
 bath tissue: bath
 battery: bat, batt, btry
 bean: bn
@@ -42,16 +45,18 @@ broccoli: broc, brocc
 brown: brn, brwn
 butter: btr, bttr, butr, butt
 cabernet: cab
+caesar: ceasar, csr
 cage free: cf
 california: ca, cal, cali
 calvin klein: ck
+cartridge: crt
 cauliflower: caul, cauli
 chardonnay: chard
 cheddar: chd, chdr, ched, chedd
 cheese: ch, chez, chs, chse, chz
 chicken: chck, chic, chick, chix, chk, chkn, chx, ck, ckn
 chip: chp
-chocolate: chc, cho, choc, choco
+chocolate: cho, choc, choco
 choice: chc
 chop: chp
 christmas: xmas
@@ -68,7 +73,10 @@ cranberry: cran
 cream: cr, crm
 creamer: crmr
 cucumber: cuc, cuke
+cutting: cut
 dark: dk, drk
+daves killer: dkb
+del monte: dm
 deodorant: deo, deod
 detergent: det, deterg
 dishwasher: dw
@@ -76,6 +84,8 @@ double: dbl
 dozen: doz, dz
 dressing: drs, drsg
 drink: drk, drnk
+drumstick: drmstk, drumstix
+eddie bauer: eb
 extra: ex, xtr, xtra
 extra large: xl, xlg, xxl
 extra virgin: ev, xv
@@ -94,6 +104,7 @@ frozen: froz, frz, frzn, fz, fzn, iqf
 fruit: frt
 gallon: gal, gl
 garlic: gar, garl, grlc
+general mills: gm
 gift card: gc
 gluten free: gf
 grain: grn
@@ -105,14 +116,17 @@ ground: gnd, gr, grd, grnd
 ground beef: gb
 guacamole: guac
 half and half: hh
+head shoulders: hs
 heavy: hvy
 heavy duty: hd
 high efficiency: he
+hillshire: hf
 honey: hny
 ice cream: ic
 italian: ital, itl
 jacket: jckt, jkt
 jalapeno: jal, jalap
+jimmy dean: jd
 juice: jc, jce
 kirkland signature: kirk, ks
 ladies: lad, lds
@@ -130,6 +144,8 @@ medium: md, med
 membership: mbr, mbrshp
 men: mn, mns
 mexican: mex
+michelin: mich
+microwave: mw
 milk: mk, mlk
 mixed: mxd
 monterey: mont
@@ -138,7 +154,9 @@ mozzarella: moz, mozz
 multivitamin: multivit, mv
 mushroom: mush, shroom
 natural: nat, ntrl
+nature: nat
 nature made: nm
+nature valley: nv
 natures bounty: nb
 neutrogena: neut, ntg
 new york: ny
@@ -153,7 +171,7 @@ original: orig
 pack: pck, pk, pkg
 pajamas: pj, pjs
 paper: pap, ppr
-paper towel: pt
+paper towel: pt, towel
 parmesan: parm
 peanut: pnt, pnut
 peanut butter: pb
@@ -164,14 +182,16 @@ piece: pc, pcs
 pineapple: pina, pnapl
 pinot grigio: pg
 pinot noir: pn
+platinum: plat
 pork: prk
 potato: pot, pto, ptto
 pound: lbs
 powder: pdr, pwd, pwdr
 premium: prem, prm
 prescription: rx
+preserves: pres
 protein: pro, prot, prtn, ptn
-protein bar: pbar
+protein bar: pbar, prbar
 quart: qrt, qt
 quarter: qtr
 queen: qn
@@ -194,9 +214,10 @@ sauvignon: sauv
 sauvignon blanc: sb
 seasoning: seas, ssng
 seedless: sdls
+shampoo: shamp, shmp
 short sleeve: ss
 shredded: shr, shrd, shred
-shrimp: shmp, shrmp
+shrimp: shrmp
 signature: sig
 skinless: skls, sknls
 sliced: sl, slc, slcd, sli
@@ -223,8 +244,11 @@ toothbrush: tb
 toothpaste: tpaste, tpst
 tortilla: tort
 towel: twl
+tropical: trop, trp
+trunature: tn
 turkey: tky, trk, trky, turk
 turmeric: turm
+tylenol: tyl
 ultra: ult
 unleaded: unl
 unsalted: uns, unsltd

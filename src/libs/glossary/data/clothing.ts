@@ -40,12 +40,13 @@ pants: dockers
 shoe: asics, birkenstock, brooks, clarks, cole haan, converse, crocs, keds,
   khombu, merrell, new balance, saucony, skechers, sorel, sperry, steve madden,
   timberland, ugg
+sneaker: asics, brooks, converse, keds, new balance, saucony, skechers
 underwear: bali, felina, fruit of the loom, hanes, jockey, maidenform, warners
 `,
   hints: `
 active, ankle, boy, cargo, cashmere, crew, crop, denim, fit, girl, hood, hooded,
-  knit, ladies, lined, linen, lounge, men, merino, modal, neck, plaid, ponte,
-  ribbed, scuba, seamless, sherpa, sleeve, stretch, stripe, swim, terry,
-  thermal, toddler, top, twill, velour, waist, wool, woven, youth, zip
+  knit, ladies, lined, lounge, men, merino, modal, neck, plaid, ponte, ribbed,
+  scuba, seamless, sherpa, sleeve, stretch, stripe, swim, terry, thermal,
+  toddler, top, twill, velour, waist, wool, woven, youth, zip
 `,
 };

@@ -24,7 +24,7 @@ dip: artichoke dip, avocado mash, baba ganoush, bruschetta, guacamole, hummus,
   onion dip, pico de gallo, pimento cheese, queso, spinach dip, tapenade, toum,
   tzatziki
 chicken: chicken skewer, grilled chicken, rotisserie chicken
-salmon: lox, smoked salmon
+salmon: smoked salmon
 pasta: gnocchi, ravioli, tortellini, tortelloni
 pork: carnitas, pulled pork
 prepared meal: barbacoa, beef stew, birria, bulgogi, burnt ends, butter chicken,

@@ -50,9 +50,9 @@ juice: apple eve, capri sun, honest kids, izze, juicy juice, jumex, kerns,
   langers, martinellis, minute maid, naked, ocean spray, pom wonderful, suja,
   sunny d, v8
 kombucha: health ade, humm
-liquor: aperol, baileys, beefeater, bombay, campari, cointreau, courvoisier,
-  disaronno, grand marnier, hendricks, hennessy, jagermeister, kahlua,
-  remy martin, tanqueray
+liquor: aperol, baileys, beefeater, bombay, cointreau, courvoisier, disaronno,
+  grand marnier, hendricks, hennessy, jagermeister, kahlua, remy martin,
+  tanqueray
 rum: appleton, bacardi, captain morgan, flor de cana, malibu, zacapa
 soda: canada dry, coca cola, dr pepper, fanta, fever tree, jarritos,
   mountain dew, olipop, pepsi, poppi, schweppes, sprite, squirt, starry,

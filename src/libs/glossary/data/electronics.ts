@@ -6,7 +6,7 @@ electronics: camera, computer, drone, game console, headphones, phone, printer,
   projector, smartwatch, speaker, tablet, television
 television: oled, qled, smart tv
 computer: all in one, chromebook, desktop, gaming pc, laptop
-headphones: earbuds, headset
+headphones: headset
 speaker: soundbar, subwoofer
 camera: dash cam, doorbell, security camera, webcam
 networking: mesh wifi, modem, router

@@ -6,9 +6,9 @@ dessert: cream puff, ice cream
 ice cream: almond bar, dessert bar, drumstick cone, frozen yogurt, gelato,
   ice cream bar, ice cream cone, ice cream sandwich, mochi, sherbet, sorbet,
   vanilla bar
-popsicle: freezer pop, fruit bar, fudge bar, ice pop
+popsicle: freezer pop, fruit bar, fudge bar
 pizza: cauliflower pizza, cheese pizza, pepperoni pizza
-dumpling: bao, dim sum, gyoza, mandu, pierogi, potsticker, shumai, wonton
+dumpling: bao, dim sum, mandu, pierogi, shumai, wonton
 appetizer: arancini, arepa, cheese bite, crab rangoon, croquette, egg roll,
   jalapeno popper, lumpia, mini quiche, mozzarella stick, phyllo, pizza roll,
   pupusa, samosa, spanakopita, spring roll, taquito, tequeno

@@ -12,7 +12,7 @@ supplement: amino, apple cider gummy, ashwagandha, berberine, biotin, calcium,
 vitamin: b complex, b12, d3, folic acid, multivitamin, prenatal, vitamin b,
   vitamin c, vitamin d, vitamin e
 multivitamin: adult multi, daily multi, mature multi
-fish oil: krill, krill oil, omega
+fish oil: krill, krill oil
 protein: protein powder, protein shake
 protein powder: whey
 protein shake: nutrition shake

@@ -23,7 +23,7 @@ storage: basket, bin, bucket, caddy, cart, container, crate, drawer, hamper,
   storage box, tote
 container: canister, food storage, lunch box, mason jar
 cookware: bakeware, baking sheet, cast iron, dutch oven, griddle, pan, pot, wok
-pan: frying pan, saucepan, sheet pan, skillet
+pan: saucepan, sheet pan, skillet
 kitchenware: bento, bowl, can opener, carafe, chopper, colander, cutting board,
   decanter, dinnerware, dish rack, flatware, glassware, grater, knife, ladle,
   measuring cup, mixing bowl, mug, peeler, pitcher, ramekin, serving bowl,
@@ -121,14 +121,14 @@ sporting goods: bowflex, intex, nordictrack, spalding, taylormade, wilson
 tire: bridgestone, firestone, goodyear, michelin
 tool: craftsman, dewalt, greenworks, makita, ryobi
 toothbrush: oral b, sonicare
-toy: barbie, bluey, fisher price, hasbro, hot wheels, lego, little tikes,
-  marvel, mattel, melissa doug, minecraft, nerf, paw patrol, play doh, pokemon,
-  squishmallow, star wars, vtech
+toy: barbie, bluey, disney, fisher price, hasbro, hot wheels, lego,
+  little tikes, marvel, mattel, melissa doug, minecraft, nerf, paw patrol,
+  play doh, pokemon, squishmallow, star wars, vtech
 vacuum: bissell, dyson, hoover, irobot, roborock, roomba, shark
 vacuum sealer: foodsaver
 water bottle: contigo, hydro flask, owala, stanley, thermoflask
 water filter: brita, zerowater
-disney, kohler, moen, thomasville
+kohler, moen, thomasville
 `,
   hints: `
 acrylic, bamboo, ceramic, christmas, chrome, collapsible, cordless, decorative,

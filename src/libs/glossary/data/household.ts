@@ -8,8 +8,9 @@ tissue: facial tissue
 cup: cold cup, hot cup, paper cup, plastic cup, red cup
 plate: paper plate, plastic plate
 cutlery: fork, plastic cutlery, spoon
-trash bag: can liner, compactor bag, contractor bag, drawstring, flex tech,
-  kitchen bag, lawn bag, tall kitchen, trash, wastebasket liner
+trash bag: 13 gallon, 33 gallon, 45 gallon, can liner, compactor bag,
+  contractor bag, drawstring, flex tech, kitchen bag, lawn bag, outdoor bag,
+  tall kitchen, trash, wastebasket liner
 storage bag: freezer bag, freezer gallon, freezer quart, gallon bag, quart bag,
   sandwich bag, slider bag, snack bag, storage gallon, storage quart, vacuum bag
 foil: aluminum foil, foil pan
@@ -17,11 +18,12 @@ plastic wrap: food wrap, stretch tite
 laundry: bleach, dryer sheet, fabric softener, laundry detergent, scent booster,
   stain remover
 detergent: dishwasher detergent, laundry detergent
-laundry detergent: laundry pac, laundry pod, liquid laundry, ultra clean
+laundry detergent: free and clear, laundry pac, laundry pod, laundry sheet,
+  liquid laundry, oxi powder, ultra clean
 dryer sheet: fabric sheet
 fabric softener: softener
-dishwasher detergent: dish pac, dishwasher pac, dishwasher pod,
-  dishwasher tablet
+dishwasher detergent: dish gel, dish pac, dish tab, dishwasher pac,
+  dishwasher pod, dishwasher tablet
 cleaning supplies: broom, cleaner, dish soap, disinfecting wipe, duster, mop,
   rinse aid, sponge
 cleaner: all purpose cleaner, bathroom cleaner, carpet shampoo, degreaser,
@@ -32,8 +34,9 @@ wipe: disinfecting wipe, household wipe
 pet: bird seed, cat food, cat litter, cat treat, dog bed, dog food, dog toy,
   dog treat, pet bed, puppy pad
 pet food: cat food, dog food
-dog food: adult dog, kibble, puppy food
-cat food: indoor cat, maintenance cat
+dog food: adult dog, dog beef, dog chicken, dog lamb, dog salmon,
+  healthy weight, kibble, lamb and rice, puppy food, senior dog, small dog
+cat food: cat chicken, cat salmon, indoor cat, maintenance cat
 dog treat: bully stick, chicken jerky, dental chew, dog biscuit, dog chew,
   duck jerky, pig ear, rawhide
 cat litter: litter

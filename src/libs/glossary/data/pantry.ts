@@ -8,7 +8,7 @@ coffee: arabica, breakfast blend, cappuccino, coffee bean, coffee pod,
   pike place, sumatra, whole bean
 tea: black tea, chai, chamomile, earl grey, green tea, herbal tea, matcha,
   oolong, rooibos, tea bag
-cereal: corn flakes, granola, muesli, raisin bran
+cereal: corn flakes, granola, honey nut, muesli, raisin bran
 oatmeal: instant oatmeal, rolled oat, steel cut
 bread: butter bread, english muffin, hamburger bun, hawaiian roll, hot dog bun,
   keto bread, lavash, potato bun, raisin bread, sandwich bread, sweet roll,
@@ -26,7 +26,7 @@ bean: baked bean, black bean, chickpea, kidney bean, lentil, pinto, refried bean
 cooking oil: avocado oil, canola, coconut oil, cooking spray, corn oil,
   grapeseed, olive oil, peanut oil, sesame oil, vegetable oil
 oil: cooking oil
-olive oil: extra virgin
+olive oil: extra virgin, extra virgin olive oil
 vinegar: apple cider vinegar, balsamic
 sauce: alfredo, barbecue sauce, chimichurri, chutney, cranberry sauce,
   curry sauce, enchilada sauce, fish sauce, glaze, gravy, hoisin, hot sauce,
@@ -81,8 +81,8 @@ pretzel: peanut butter pretzel
 jerky: beef jerky, beef stick, biltong, meat stick, steak strip
 snack bar: cereal bar, chewy bar, chewy protein, energy bar, fig bar,
   granola bar, nut bar, protein bar
-dried fruit: dried apricot, dried cranberry, dried fig, dried mango, dried plum,
-  prune, raisin, sun dried
+dried fruit: dried apricot, dried cranberry, dried fig, dried mango, prune,
+  raisin, sun dried
 fruit snack: fruit leather, fruit pouch, fruit strip
 nut: almond, brazil nut, cashew, chestnut, hazelnut, macadamia, mixed nut,
   peanut, pecan, pine nut, pistachio, walnut

@@ -44,7 +44,7 @@ pepper: bell pepper, chile, habanero, jalapeno, mini pepper, poblano, serrano,
 potato: baby potato, baking potato, creamer potato, fingerling, gold potato,
   red potato, russet, yukon gold
 squash: butternut, zucchini
-tomato: beefsteak, cherry tomato, cocktail tomato, grape tomato,
+tomato: beefsteak tomato, campari, cherry tomato, cocktail tomato, grape tomato,
   heirloom tomato, kumato, roma, tomato on vine
 herb: basil, chive, cilantro, dill, mint, parsley, rosemary, sage, thyme
 salad: caesar, caesar salad, chopped salad, coleslaw, garden salad, salad blend,

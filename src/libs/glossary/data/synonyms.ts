@@ -17,6 +17,7 @@ burger: hamburger
 candy: confection
 cantaloupe: muskmelon
 cat litter: kitty litter
+charcoal: lump charcoal
 chickpea: garbanzo
 cilantro: coriander
 clothing: apparel, clothes
@@ -25,7 +26,9 @@ coffee maker: coffee machine
 coffee pod: coffee capsule, k cup, kcup
 cold medicine: cough medicine, cough syrup, flu medicine
 contact solution: lens solution, multipurpose solution
+cooking spray: oil spray
 copy paper: printer paper
+cotton swab: cotton bud
 deli meat: cold cuts, lunch meat, sandwich meat
 deodorant: antiperspirant
 diaper: nappy
@@ -35,13 +38,16 @@ disinfecting wipe: cleaning wipe, disinfectant wipe, sanitizing wipe
 donut: doughnut
 dressing: salad dressing
 drink: beverage
+dumpling: gyoza, potsticker
 eggplant: aubergine
 eyeglasses: spectacles
 fabric softener: fabric conditioner
 fillet: filet
+fish oil: omega, omega 3
 flatware: silverware
 floss: dental floss
 fries: french fries
+fruit snack: fruit gummy
 game console: gaming console
 gas: fuel, gasoline, petrol
 gift wrap: wrapping paper
@@ -51,25 +57,28 @@ green onion: scallion, spring onion
 ground beef: hamburger meat, minced beef
 gum: chewing gum
 hand sanitizer: sanitizer
-headphones: earphones
+hazelnut spread: chocolate spread
+headphones: earbuds, earphones
 heavy cream: heavy whipping, whipping cream
 hot chocolate: hot cocoa
 hot dog: frank, frankfurter, wiener
 jacket: coat
 jam: jelly
-kabob: kebab
+kabob: kabab, kebab
 ketchup: catsup
 kid: child, children
 kirkland signature: kirkland
 ladies: women
 laundry detergent: laundry soap, washing powder
+light bulb: led bulb
 lotion: moisturizer
 luggage: suitcase
 mac and cheese: macaroni and cheese
 makeup: cosmetics
 mandarin: clementine, tangerine
 mayonnaise: mayo
-medicine: drug, medication, meds
+medicine: drug, medication
+mms: mm
 omelet: omelette
 pain reliever: headache medicine, pain medicine, pain relief, painkiller
 pajamas: pyjamas, sleepwear
@@ -79,14 +88,18 @@ perfume: cologne, fragrance
 phone: cell phone, smartphone
 plant milk: dairy free milk, nondairy milk
 plastic wrap: cling film, cling wrap, saran wrap
+popsicle: ice pop
 prepared meal: ready meal
+prune: dried plum
 reading glasses: readers
 refrigerator: fridge
 rotisserie chicken: roast chicken
 salami: salame
 shoe: footwear
 shrimp: prawn
+skillet: fry pan, frying pan
 slow cooker: crock pot
+smoked salmon: lox
 sneaker: athletic shoe, running shoe, tennis shoe
 soda: soda pop, soft drink
 sofa: couch
@@ -94,6 +107,7 @@ sparkling water: carbonated water, fizzy water, seltzer, soda water
 spice: seasoning
 storage bag: baggie, plastic bag, zip bag, ziploc bag, ziplock bag, zipper bag
 sunscreen: spf, sunblock, suntan lotion
+sweatpants: track pants
 sweet potato: yam
 swimsuit: bathing suit, swimwear
 t shirt: tee, tshirt
