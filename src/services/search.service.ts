@@ -174,7 +174,6 @@ export function createSearchService({
   }
 
   return {
-    updateIndex,
     searchAll,
     searchItemNumbers,
     searchOfferIds,

@@ -20,6 +20,7 @@ const OVERRIDES: CategoryOverride[] = [
     from: ['produce', 'meat', 'deli'],
     to: 'frozen',
   },
+  { words: 'fresh', from: ['frozen'], to: 'meat' },
   { words: 'frozen', from: ['dairy', 'bakery', 'pantry'], to: 'frozen' },
   {
     words: 'dried canned pickled powder paste crisp crunch bar pouch jar',
@@ -33,7 +34,7 @@ const OVERRIDES: CategoryOverride[] = [
   },
   {
     words:
-      'cooked grilled roasted rotisserie sliced smoked pulled glazed bite skewer ' +
+      'cooked grilled roasted sliced smoked pulled glazed bite skewer ' +
       'barbecue teriyaki greek korean thai asian mediterranean',
     from: ['meat'],
     to: 'deli',
@@ -48,6 +49,7 @@ const OVERRIDES: CategoryOverride[] = [
     from: ['produce', 'pantry', 'clothing'],
     to: 'health',
   },
+  { words: 'gummy', from: ['produce'], to: 'health' },
   // These words mark food of an unknown kind, most of which is dry grocery.
   {
     words:
@@ -65,6 +67,8 @@ const SIZE_PATTERNS: [RegExp, Category][] = [
   [/1\.75\s?l|750\s?ml/i, 'drinks'],
   [/\d\s?mg|\d{3}\s?ct/i, 'health'],
   [/\b\d%/, 'dairy'],
+  // A tire: "225/65R17".
+  [/\d{3}\/\d\dR/, 'home'],
   [/\d\s?(x\s?\d|"|'|ft\b|in\b|qt\b)/i, 'home'],
 ];
 const MIN_HEAD_CONFIDENCE = 0.8;

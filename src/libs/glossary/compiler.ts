@@ -1,7 +1,7 @@
 import type { Category } from '../../types/category';
 import { appendValue } from '../multimap';
 import { stemWord, tokenizeText } from './tokens';
-import type { Glossary, Phrase, Term, TermRole, Word } from './types';
+import type { Glossary, Phrase, SecondaryUse, Term, TermRole, Word } from './types';
 
 interface DataLine {
   /** The text before the colon, if there is one. */
@@ -72,7 +72,7 @@ export function createGlossaryCompiler() {
     const name = createPhrase(text);
     let term = glossary.termsByKey.get(name.key);
     if (!term) {
-      term = { names: [name], role, category, parents: [], isFlavor: false };
+      term = { names: [name], role, category, parents: [], secondaryUse: null };
       registerName(term, name);
     }
     return term;
@@ -98,9 +98,9 @@ export function createGlossaryCompiler() {
     }
   }
 
-  function addFlavors(data: string): void {
+  function markSecondaryUse(data: string, use: SecondaryUse): void {
     for (const entry of parseDataLines(data).flatMap(line => line.entries)) {
-      getTerm(entry).isFlavor = true;
+      getTerm(entry).secondaryUse = use;
     }
   }
 
@@ -151,7 +151,7 @@ export function createGlossaryCompiler() {
   return {
     glossary,
     addTerms,
-    addFlavors,
+    markSecondaryUse,
     addSynonyms,
     addAbbreviations,
     deriveHints,

@@ -14,11 +14,12 @@ const MIN_CONFIDENCE = 0.55;
 const MAX_EXPANSION_COUNT = 6;
 const LISTED_CONFIDENCE = 0.96;
 const TWO_LETTER_PRODUCT_CONFIDENCE = 0.8;
+const BOUND_WORD_CONFIDENCE = 0.78;
 const UNIQUE_PREFIX_CONFIDENCE = 0.75;
 /** Applied to every expansion after the best one. */
 const ALTERNATIVE_FACTOR = 0.85;
 /** Unlisted meanings of a listed abbreviation count only if a phrase confirms them. */
-const UNLISTED_FACTOR = 0.6;
+const UNLISTED_FACTOR = 0.55;
 
 /** Every prefix of the skeleton, and the skeleton without one inner consonant. */
 function listSkeletonKeys(word: Word): Set<string> {
@@ -98,7 +99,7 @@ function listCandidates(fragment: string): Expansion[] {
   if (word) {
     // "straw" is a word only within longer names, so strawberry comes first.
     const isAbbreviation = listed.length > 0 && !termsByKey.has(word.stem);
-    const confidence = isAbbreviation ? MAX_ABBREVIATION_SCORE : 1;
+    const confidence = isAbbreviation ? BOUND_WORD_CONFIDENCE : 1;
     return [{ phrase: convertWordToPhrase(word), confidence }, ...listed];
   }
   if (listed.length > 0) {

@@ -4,6 +4,7 @@ import { listAncestors } from '.';
 
 const ROLE_WEIGHTS = { product: 1, brand: 0.9, hint: 0.4, descriptor: 0 };
 const INGREDIENT_WEIGHT = 0.7;
+const CONTAINER_WEIGHT = 0.6;
 /** English puts the head noun last: "chicken broth" is broth. */
 const PRECEDING_FACTOR = 0.8;
 const LATER_CLAUSE_FACTOR = 0.5;
@@ -15,19 +16,25 @@ const CERTAIN_CONFIDENCE = 0.9;
 const CLAUSE_BOUNDARY = /[,(]|\b(with|for|in)\b|\bw\//i;
 
 /** Whether `term` is a product that more often describes another: lemon, chicken, honey. */
-export function isIngredient({ role, category, isFlavor }: Term): boolean {
+export function isIngredient({ role, category, secondaryUse }: Term): boolean {
   return (
     role === 'product' &&
-    (isFlavor || category === 'produce' || category === 'meat')
+    (secondaryUse === 'flavor' || category === 'produce' || category === 'meat')
   );
+}
+
+function getTermWeight(term: Term): number {
+  if (term.secondaryUse === 'container') {
+    return CONTAINER_WEIGHT;
+  }
+  return isIngredient(term) ? INGREDIENT_WEIGHT : ROLE_WEIGHTS[term.role];
 }
 
 /** Whether `term` reads as a modifier when `next` follows it. */
 function isModifier(term: Term, next: Term): boolean {
   return (
     next.role === 'product' &&
-    (isIngredient(term) ||
-      !isIngredient(next) ||
+    (getTermWeight(next) >= getTermWeight(term) ||
       term.category === next.category)
   );
 }
@@ -56,11 +63,9 @@ function scoreCandidate(
       other.start < firstClauseEnd &&
       isModifier(term, other.term),
   );
-  const weight = isIngredient(term)
-    ? INGREDIENT_WEIGHT
-    : ROLE_WEIGHTS[term.role];
+  const weight = confidence ** 2 * getTermWeight(term);
   return (
-    (confidence * weight + (siblings.length > 0 ? SAME_CATEGORY_BONUS : 0)) *
+    (weight + (siblings.length > 0 ? SAME_CATEGORY_BONUS : 0)) *
     (isPreceding ? PRECEDING_FACTOR : 1) *
     (start > firstClauseEnd ? LATER_CLAUSE_FACTOR : 1)
   );

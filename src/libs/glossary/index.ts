@@ -4,7 +4,7 @@ import { yieldToEventLoop } from '../scheduling';
 import { createGlossaryCompiler } from './compiler';
 import { dataByCategory } from './data';
 import { abbreviations } from './data/abbreviations';
-import { descriptors, flavors, storeBrands } from './data/descriptors';
+import { containers, descriptors, flavors, storeBrands } from './data/descriptors';
 import { synonyms } from './data/synonyms';
 import type { Glossary, Term } from './types';
 
@@ -20,7 +20,8 @@ const getCompilation = once(() => {
     }),
     () => compiler.addTerms(storeBrands, 'brand', null),
     () => compiler.addTerms(descriptors, 'descriptor', null),
-    () => compiler.addFlavors(flavors),
+    () => compiler.markSecondaryUse(flavors, 'flavor'),
+() => compiler.markSecondaryUse(containers, 'container'),
     () => compiler.addSynonyms(synonyms),
     () => compiler.addAbbreviations(abbreviations),
     compiler.deriveHints,

@@ -14,9 +14,12 @@ const MIN_TRUNCATION_LENGTH = 4;
 
 function scoreSegment(segment: Segment, word: Word, isLast: boolean): number {
   const { text, expansions } = segment;
+  if (text === word.spelling) {
+    return 1;
+  }
   const expansion = expansions.find(({ phrase }) => phrase.key === word.stem);
-  if (expansion || text === word.spelling) {
-    return expansion?.confidence ?? 1;
+  if (expansion) {
+    return expansion.confidence;
   }
   // The receipt's column width can cut the last word anywhere.
   const isTruncated =

@@ -10,6 +10,9 @@ interface Split {
   cost: number;
 }
 
+/** A longer name comes from an offer or the member, and its words are spelled out. */
+const MAX_RECEIPT_NAME_LENGTH = 22;
+const MIN_FULL_NAME_CONFIDENCE = 0.9;
 const MAX_SPLIT_LENGTH = 24;
 const PART_COST = 0.9;
 const UNKNOWN_LETTER_COST = 0.5;
@@ -73,10 +76,22 @@ const splitWord = memoize((word: string): Part[] => {
   }));
 });
 
+/** Splits only where every part is certain: "Testosterone" has no Oster in it. */
+function splitFullWord(word: string): Part[] {
+  const parts = splitWord(word);
+  const isCertain = parts.every(
+    ({ expansions }) =>
+      (expansions[0]?.confidence ?? 0) >= MIN_FULL_NAME_CONFIDENCE,
+  );
+  return isCertain ? parts : [{ text: word, expansions: [] }];
+}
+
 export function segmentName(name: string): Segment[] {
+  const splitToken =
+    name.length > MAX_RECEIPT_NAME_LENGTH ? splitFullWord : splitWord;
   return tokenizeText(name).flatMap(token => {
     let end = token.start;
-    return splitWord(token.text).map(({ text, expansions }, index, parts) => {
+    return splitToken(token.text).map(({ text, expansions }, index, parts) => {
       const start = end;
       // `token.end` also covers any punctuation that `token.text` omits.
       end = index === parts.length - 1 ? token.end : start + text.length;

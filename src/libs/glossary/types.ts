@@ -27,6 +27,9 @@ export interface Phrase {
 
 export type TermRole = 'product' | 'brand' | 'hint' | 'descriptor';
 
+/** How a product term also serves in other products' names: "honey ham", "acai bowl". */
+export type SecondaryUse = 'flavor' | 'container';
+
 export interface Term {
   /** The main name, then its synonyms. */
   names: [Phrase, ...Phrase[]];
@@ -34,7 +37,7 @@ export interface Term {
   category: Category | null;
   /** What the term is a kind of: cheese for cheddar, laundry detergent for Tide. */
   parents: Term[];
-  isFlavor: boolean;
+  secondaryUse: SecondaryUse | null;
 }
 
 export interface Glossary {

@@ -15,7 +15,7 @@ export interface NameKey extends TextRange {
   isImplied: boolean;
 }
 
-const MIN_WEIGHT = 0.5;
+const MIN_WEIGHT = 0.45;
 const SYNONYM_WEIGHT = 0.97;
 const PARENT_WEIGHT = 0.94;
 const ANCESTOR_WEIGHT = 0.9;

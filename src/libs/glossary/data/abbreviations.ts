@@ -49,6 +49,7 @@ caesar: ceasar, csr
 cage free: cf
 california: ca, cal, cali
 calvin klein: ck
+caramel: carml, crml
 cartridge: crt
 cauliflower: caul, cauli
 chardonnay: chard
@@ -140,6 +141,8 @@ load: ld, lds
 long sleeve: ls
 lowfat: lf
 macaroni: mac
+magnesium: mag, magn
+margarita: marg
 medium: md, med
 membership: mbr, mbrshp
 men: mn, mns
@@ -158,6 +161,7 @@ nature: nat
 nature made: nm
 nature valley: nv
 natures bounty: nb
+natures domain: nd
 neutrogena: neut, ntg
 new york: ny
 nonfat: nf
@@ -205,6 +209,7 @@ roast: rst
 roasted: rst, rstd
 rotisserie: rot, roti, rotis
 salad: sal, sld
+salami: sal, slmi
 salmon: salm, slmn
 salted: sltd
 sandwich: sand, sndw, sndwch, sndwh
@@ -219,12 +224,14 @@ short sleeve: ss
 shredded: shr, shrd, shred
 shrimp: shrmp
 signature: sig
+single: sgl, sngl
 skinless: skls, sknls
 sliced: sl, slc, slcd, sli
 small: sm, sml
 smoked: smk, smkd
 sparkling: spark, spk, spkl, sprk
 spinach: spin
+spread: spr, sprd
 spring: spr, sprg
 stainless steel: ss
 starbucks: sbux

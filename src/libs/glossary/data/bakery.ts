@@ -13,9 +13,10 @@ cake: angel food, bar cake, bundt, carrot cake, cheesecake, chocolate cake,
   coffee cake, crumb cake, cupcake, half sheet, lemon loaf, panettone,
   pound cake, red velvet, round cake, sheet cake, shortcake, tres leches,
   tuxedo cake
-pastry: babka, bear claw, beignet, cinnamon roll, concha, croissant, danish,
-  donut, eclair, fritter, kouign amann, madeleine, morning bun,
-  pain au chocolat, palmier, rugelach, scone, strudel, turnover
+pastry: babka, bear claw, beignet, braid, cinnamon roll, concha, cream horn,
+  croissant, danish, donut, eclair, fritter, kouign amann, madeleine,
+  morning bun, pain au chocolat, palmier, pull apart, rugelach, scone,
+  sticky bun, strudel, turnover
 pie: apple pie, cherry pie, cream pie, key lime pie, meringue pie, peach pie,
   pecan pie, pumpkin pie
 cookie: chocolate chunk, cookie tray, gourmet cookie, oatmeal raisin

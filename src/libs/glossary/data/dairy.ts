@@ -16,6 +16,9 @@ milk: fat free milk, homogenized, lactose free, lowfat milk, nonfat milk,
   reduced fat milk, skim milk, ultra filtered milk, whole milk
 yogurt: greek yogurt, parfait, skyr, yogurt drink, yogurt tube
 juice: orange juice
+yogurt drink: probiotic drink
+whipped cream: whipped topping
+egg white: liquid white
 buttermilk, buttery spread, chocolate milk, cold foam, cookie dough,
   crescent roll, egg white, eggnog, ginger shot, juice shot, kefir, liquid egg,
   pudding, rice pudding
@@ -28,15 +31,17 @@ cheese: babybel, borden, cabot, cacique, cheese heads, cracker barrel, frigo,
 cream cheese: philadelphia
 creamer: coffee mate, international delight, nutpods, silk
 egg: egglands, happy egg, nellies, pete gerry, vital farms, wilcox
+juice shot: kor shot, suja, vive organic
 kefir: lifeway
 milk: darigold, fairlife, horizon, lactaid, organic valley
-orange juice: floridas natural, tropicana
+orange juice: floridas natural, simply orange, tropicana
 pudding: jello, kozy shack
 sour cream: breakstone, daisy, knudsen
 whipped cream: cool whip, reddi wip
 yogurt: activia, chobani, danimals, dannon, ellenos, fage, gogurt,
   icelandic provisions, la fermiere, lala, light fit, mountain high, noosa,
-  oikos, oui, siggis, stonyfield, two good, wallaby, yakult, yoplait
+  oikos, oui, siggis, stonyfield, two good, wallaby, yakult, yobaby, yokids,
+  yoplait
 `,
   hints: `
 dozen, fat free, greek, lowfat, nonfat, reduced fat, sharp, shredded

@@ -40,8 +40,12 @@ sandwich: chicken wrap, pinwheel, roller tray
 soup: bisque, broccoli cheddar, chowder, gumbo, minestrone, tomato basil soup,
   tortilla soup
 sauce: pesto
-food court: churro, pizza slice, sundae, whole pizza
+food court: chicken bake, churro, hot dog soda, pepperoni slice, pizza slice,
+  sundae, whole pizza
 dessert: creme brulee, custard, flan, mousse, panna cotta, tiramisu
+salsa: fresh salsa, mango salsa, salsa fresca
+salami: dry salami, italian dry
+fresh mozzarella: bocconcini, ciliegine, marinated mozzarella
 blintz, caviar, ceviche, crab meat, dolma, egg bite, herring, imitation crab,
   kimchi, party platter, sauerkraut, tempeh, tofu, whitefish
 `,
@@ -63,6 +67,6 @@ soup: blount, ivars, panera
 hormel, lunchables
 `,
   hints: `
-cured, deli, entree, link, meal, platter, rotisserie, skewer, sous vide, uncured
+cured, deli, entree, link, meal, platter, skewer, sous vide, uncured
 `,
 };

@@ -66,6 +66,12 @@ action, angel, anti, art, autumn, back, balance, band, barrel, base, bay, beach,
   roasted, root, royal, salted, scoop, shell, shot, simple, smoke, snap, snow,
   speed, step, stone, street, sunny, taste, tech, test, time, tip, toast, tower,
   town, treat, tri, unsalted, variety, velvet, way, wonder, work, young, zone
+bake, blade, board, bomb, cane, charge, clip, cloth, cone, cook, cord, cup,
+  door, dust, eat, essence, fill, finger, fly, globe, go, grab, grip, grow,
+  heal, heavenly, hold, hunk, keep, key, kind, lid, lift, lightly, loop, loose,
+  made, make, mash, match, move, net, off, open, out, own, persian, pin, pit,
+  pour, pull, push, run, seal, see, sip, soak, squeeze, stay, stem, stop,
+  summit, swirl, take, tie, turn, up, use, view, wand, you, your
 `;
 
 /** Products that more often name another product's flavor. */
@@ -79,3 +85,9 @@ almond, bacon, butter, caramel, cheddar, cheese, chili, chocolate, churro,
 
 /** Brands that span every category. */
 export const storeBrands = 'kirkland signature';
+
+/** Products that more often name another product's form or packaging. */
+export const containers = `
+basket, bed, bowl, bucket, canister, cart, container, crate, grill, mug, pan,
+  plate, pot, rack, sheet, tablet, tote
+`;

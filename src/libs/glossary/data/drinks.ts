@@ -37,29 +37,30 @@ iced tea: diet green tea, milk tea, sweet tea
   brands: `
 beer: amstel, blue moon, bud light, budweiser, busch, coors, corona, deschutes,
   dogfish, dos equis, firestone walker, guinness, heineken, kona brewing,
-  lagunitas, michelob, miller, modelo, natural light, new belgium, pabst,
-  pacifico, peroni, presidente, sam adams, sapporo, shiner, sierra nevada,
-  stella artois, tecate, voodoo ranger, yuengling
+  lagunitas, michelob, michelob ultra, miller, modelo, natural light,
+  new belgium, pabst, pacifico, peroni, presidente, sam adams, sapporo, shiner,
+  sierra nevada, stella artois, tecate, voodoo ranger, yuengling
 cocktail: cutwater, mikes hard, nutrl, twisted tea
 coconut water: harmless harvest, vita coco
-energy drink: alani, bang, celsius, five hour, ghost energy, guayaki, monster,
-  red bull, reign, rockstar, yerba mate, zipfizz, zoa
+energy drink: alani, bang, c4, celsius, five hour, ghost energy, guayaki,
+  monster, red bull, reign, rockstar, yerba mate, zipfizz, zoa
 hard seltzer: high noon, truly, white claw
 iced tea: arizona, pure leaf, snapple
 juice: apple eve, capri sun, honest kids, izze, juicy juice, jumex, kerns,
-  langers, martinellis, minute maid, naked, ocean spray, pom wonderful, suja,
-  sunny d, v8
+  langers, martinellis, minute maid, naked, ocean spray, pom wonderful, sunny d,
+  v8
 kombucha: health ade, humm
 liquor: aperol, baileys, beefeater, bombay, cointreau, courvoisier, disaronno,
   grand marnier, hendricks, hennessy, jagermeister, kahlua, remy martin,
   tanqueray
 rum: appleton, bacardi, captain morgan, flor de cana, malibu, zacapa
-soda: canada dry, coca cola, dr pepper, fanta, fever tree, jarritos,
-  mountain dew, olipop, pepsi, poppi, schweppes, sprite, squirt, starry,
-  sunkist, zevia
+soda: 7up, a&w, canada dry, coca cola, crush, dr pepper, fanta, fever tree,
+  jarritos, mountain dew, mug root beer, olipop, pepsi, poppi, schweppes,
+  sprite, squirt, starry, sunkist, zevia
 sparkling water: bubly, la croix, pellegrino, perrier, san pellegrino,
   sparkling ice, spindrift, topo chico, waterloo
-sports drink: body armor, electrolit, gatorade, powerade, propel, vitamin water
+sports drink: body armor, electrolit, gatorade, powerade, prime hydration,
+  propel, vitamin water
 tequila: casamigos, cazadores, clase azul, don julio, espolon, herradura,
   hornitos, jose cuervo, milagro, patron, teremana
 vodka: absolut, belvedere, ciroc, grey goose, ketel one, smirnoff, stolichnaya,

@@ -14,9 +14,9 @@ printer ink: ink, ink cartridge, toner
 charger: charging cable, power bank, power station
 appliance: chest freezer, cooktop, dishwasher, dryer, gas range, range hood,
   refrigerator, upright freezer, wall oven, washing machine, wine cooler
-adapter, antenna, blu ray, cable, docking station, fitness tracker, flash drive,
-  game controller, hard drive, keyboard, memory card, microphone, monitor,
-  mouse, phone case, radio, scanner, screen protector, smart plug, ssd,
+adapter, antenna, appliance, blu ray, cable, docking station, fitness tracker,
+  flash drive, game controller, hard drive, keyboard, memory card, microphone,
+  monitor, mouse, phone case, radio, scanner, screen protector, smart plug, ssd,
   streaming stick, stylus, thermostat, turntable, tv mount, video game,
   walkie talkie
 `,
@@ -33,8 +33,8 @@ smartwatch: apple watch, fitbit, garmin
 speaker: jbl, sonos
 tablet: ipad, kindle
 television: hisense, roku, tcl, vizio
-airtag, anker, belkin, galaxy, logitech, microsoft, panasonic, samsung, sandisk,
-  seagate, sony, whirlpool
+airtag, anker, belkin, electrolux, frigidaire, galaxy, logitech, maytag,
+  microsoft, panasonic, samsung, sandisk, seagate, sony, whirlpool
 `,
   hints: `
 bluetooth, digital, gaming, hdmi, uhd, usb, wifi, wireless

@@ -42,8 +42,9 @@ makeup: concealer, eyeliner, foundation, lipstick, mascara
 shaving: razor, shave gel, shaving cream
 razor: razor blade, razor cartridge
 feminine care: maxi pad, panty liner, tampon
-wipe: baby wipe, facial wipe, flushable wipe
+wipe: baby wipe, facial wipe, flushable wipe, makeup wipe
 diaper: training pants
+magnesium: citrate, glycinate
 baby food, baby formula, baby wash, blood pressure monitor, condom,
   contact lens, contact solution, cotton round, cotton swab, denture, deodorant,
   diaper cream, epsom salt, eyeglasses, hand sanitizer, hearing aid,
@@ -94,10 +95,10 @@ protein powder: ascent, dymatize, garden of life, gold standard, isopure,
 protein shake: boost, core power, ensure, fairlife chocolate, fairlife shake,
   glucerna, muscle milk, nurri, owyn, pediasure, premier, premier protein,
   slimfast
-razor: bic, gillette, harrys, schick, venus
-shampoo: aussie, biolage, head shoulders, herbal essences, john frieda,
-  kerastase, nexxus, nizoral, ogx, olaplex, pantene, paul mitchell, pureology,
-  redken, suave, tresemme
+razor: bic, gillette, harrys, mach3, proglide, schick, venus
+shampoo: biolage, head shoulders, herbal essences, john frieda, kerastase,
+  nexxus, nizoral, ogx, olaplex, pantene, paul mitchell, pureology, redken,
+  suave, tresemme
 skin care: amlactin, bioderma, clinique, cosrx, elizabeth arden, estee lauder,
   garnier, kiehls, la roche posay, lancome, laneige, loreal, neutrogena, no7,
   olay, ponds, roc, shiseido, st ives, strivectin, thayers, vanicream

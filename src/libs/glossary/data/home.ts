@@ -38,7 +38,7 @@ appliance: air conditioner, air fryer, air purifier, blender, bread maker,
   steam iron, steam mop, steamer, toaster, toaster oven, tower fan, vacuum,
   vacuum sealer, waffle maker, water dispenser
 vacuum: carpet cleaner, robot vacuum, stick vacuum
-battery: aa battery, aaa, aaa battery, alkaline battery, coin cell
+battery: 9v, aa, aa battery, aaa, aaa battery, alkaline battery, coin cell
 lighting: ceiling fan, flashlight, headlamp, lamp, lantern, light bulb,
   night light, shop light, solar light, string light
 light bulb: bulb
@@ -80,6 +80,7 @@ shaving: shaver, trimmer
 toothbrush: brush head, electric toothbrush
 floss: water flosser
 hair care: curling iron, flat iron, hair dryer
+motor oil: 0w20, 10w30, 5w20, 5w30, synthetic oil
 bathroom scale, bug spray, chlorine, craft kit, firewood, greeting card,
   hand warmer, ice melt, journal, lighter, sticker, stroller
 `,
@@ -87,10 +88,10 @@ bathroom scale, bug spray, chlorine, craft kit, firewood, greeting card,
 air filter: filtrete
 air fryer: gourmia
 air purifier: blueair, coway, honeywell, levoit, winix
-appliance: black decker, breville, chefman, conair, cuisinart, frigidaire,
-  hamilton beach, homedics, instant pot, kitchenaid, lasko, midea, ninja, oster,
-  philips, presto, rowenta, sharper image, sodastream, sur la table, therabody,
-  vornado, woozoo, zojirushi
+appliance: black decker, breville, chefman, conair, cuisinart, hamilton beach,
+  homedics, instant pot, kitchenaid, lasko, midea, ninja, oster, philips,
+  presto, rowenta, sharper image, sodastream, sur la table, therabody, vornado,
+  woozoo, zojirushi
 automotive: armor all, bfgoodrich, bosch, meguiars, rain x, wd 40
 battery: duracell, eneloop, energizer
 bedding: beautyrest, berkshire, charisma, pendleton

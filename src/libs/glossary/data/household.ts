@@ -5,10 +5,9 @@ export const household: CategoryData = {
 paper goods: facial tissue, napkin, paper bowl, paper cup, paper plate,
   paper towel, toilet paper
 tissue: facial tissue
-cup: cold cup, hot cup, paper cup, plastic cup, red cup
 plate: paper plate, plastic plate
 cutlery: fork, plastic cutlery, spoon
-trash bag: 13 gallon, 33 gallon, 45 gallon, can liner, compactor bag,
+trash bag: 10 gallon, 13 gallon, 33 gallon, 45 gallon, can liner, compactor bag,
   contractor bag, drawstring, flex tech, kitchen bag, lawn bag, outdoor bag,
   tall kitchen, trash, wastebasket liner
 storage bag: freezer bag, freezer gallon, freezer quart, gallon bag, quart bag,

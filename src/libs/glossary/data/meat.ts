@@ -4,10 +4,10 @@ export const meat: CategoryData = {
   products: `
 meat: beef, bison, goat, lamb, pork, poultry, ribs, veal
 beef: beef ribs, beef shank, bottom round, brisket, carne asada, chuck,
-  chuck roast, eye of round, eye round, ground beef, london broil, oxtail,
-  pot roast, prime rib, rib roast, round roast, shabu, shaved beef, short plate,
-  short ribs, sirloin tip, steak, stew beef, stew meat, top round, tri tip,
-  tripe, wagyu
+  chuck roast, eye of round, eye round, flanken, ground beef, kalbi,
+  london broil, oxtail, pot roast, prime rib, rib roast, round roast, shabu,
+  shaved beef, short plate, short ribs, sirloin tip, steak, stew beef,
+  stew meat, top round, tri tip, tripe, wagyu
 steak: cap steak, filet mignon, flank, flank steak, flap meat, hanger steak,
   new york, picanha, porterhouse, ribeye, ribeye steak, sirloin, skirt steak,
   strip loin, strip steak, t bone, tenderloin, tomahawk, top sirloin
@@ -30,23 +30,24 @@ chicken wing: drumette, party wing, wing
 turkey: fresh turkey, ground turkey, whole turkey
 sausage: chorizo, italian sausage
 seafood: fish, octopus, shellfish, squid
-fish: ahi, barramundi, branzino, catfish, char, corvina, flounder, grouper,
-  haddock, halibut, hamachi, mackerel, monkfish, perch, pompano, rockfish,
-  sablefish, salmon, sea bass, snapper, sole, swordfish, tilapia, trout,
-  walleye, yellowtail
+fish: ahi, ahi tuna, barramundi, branzino, catfish, char, corvina, flounder,
+  grouper, haddock, halibut, hamachi, mackerel, monkfish, perch, pompano,
+  rockfish, sablefish, salmon, sea bass, snapper, sole, swordfish, tilapia,
+  trout, walleye, yellowfin, yellowtail
 salmon: atlantic salmon, coho, king salmon, sockeye
 trout: steelhead
 shellfish: clam, crab, lobster, mussel, oyster, scallop
 crab: crab leg, dungeness, king crab, snow crab
 lobster: lobster tail
+clam: littleneck, manila clam
+italian sausage: hot italian, mild italian, sweet italian
 `,
   brands: `
 chicken: foster farms, perdue
 turkey: butterball, jennie o
 `,
   hints: `
-angus, bone in, boneless, choice, chop, cutlet, farmed, fillet, fryer,
-  grass fed, lean, leg, loin, marbled, prime, roast, shank, shoulder, skinless,
-  usda
+angus, belly, bone in, boneless, choice, chop, cutlet, farmed, fillet, frenched,
+  fryer, lean, leg, loin, marbled, prime, roast, shank, shoulder, skinless, usda
 `,
 };

@@ -39,7 +39,8 @@ condiment: aioli, horseradish, ketchup, mayonnaise, mustard, relish, wasabi
 mustard: dijon
 dressing: caesar dressing, ranch, vinaigrette
 nut butter: almond butter, peanut butter, sunflower butter
-jam: fruit spread, marmalade, preserves
+jam: fig spread, fruit spread, marmalade, preserves, raspberry spread,
+  strawberry spread
 sweetener: agave, honey, monk fruit, stevia, sucralose, sugar, syrup
 sugar: brown sugar, cane sugar, powdered sugar
 syrup: maple syrup
@@ -70,7 +71,7 @@ pickle: baby dill, cornichon, dill pickle, gherkin, giardiniera, pepperoncini,
 snack: chip, cookie, cracker, dried fruit, fruit snack, jerky, nut, popcorn,
   pork rind, pretzel, rice cake, rice roller, seaweed, snack bar, trail mix
 chip: apple chip, cheese puff, chicharron, corn chip, pita chip, plantain chip,
-  potato chip, tortilla chip, vegetable straw
+  potato chip, tortilla chip, vegetable straw, veggie straw
 cookie: baklava, biscotti, biscuit, butter cookie, chocolate chip cookie,
   galette, gingerbread, ladyfinger, meringue, mooncake, pirouette, pizzelle,
   shortbread, snickerdoodle, stroopwafel, wafer
@@ -99,11 +100,12 @@ canned vegetable: canned corn, cut green bean, green chile, hominy, kernel corn,
 canned fruit: diced peach, fruit cocktail, maraschino, pineapple chunk,
   sliced peach
 canned meat: canned chicken, chunk chicken, vienna sausage
-applesauce, artichoke heart, bacon bits, bacon crumbles, bread crumbs, caper,
-  crouton, drink mix, dulce de leche, fruit cup, ghee, gift basket,
-  hazelnut spread, hearts of palm, hot chocolate, lemon juice, lime juice,
-  mac and cheese, maseca, minced garlic, pancake, salsa, snack cake, stuffing,
-  toaster pastry
+applesauce, artichoke heart, bacon bits, bacon crumbles, bread crumbs,
+  candy variety, caper, chocolate almond, chocolate raisin, crouton, drink mix,
+  dulce de leche, fried onion, fruit cup, ghee, gift basket, hazelnut spread,
+  hearts of palm, hot chocolate, lemon juice, lime juice, mac and cheese,
+  maseca, minced garlic, nut mix, pancake, salsa, snack cake, snack mix,
+  snack pack, stuffing, toaster pastry
 `,
   brands: `
 almond milk: almond breeze, califia
@@ -150,7 +152,8 @@ flour: bobs red mill, king arthur
 fruit snack: black forest, fruit roll up, gushers, thats it
 granola bar: clif, kind bar, larabar, made good, nature valley, nutri grain,
   zbar
-gum: altoids, ice breakers, mentos, orbit, tic tac, wrigley
+gum: altoids, dentyne, eclipse, ice breakers, mentos, orbit, tic tac, trident,
+  wrigley
 hazelnut spread: nutella
 hot chocolate: swiss miss
 hot sauce: cholula, franks red hot, tabasco, tapatio
@@ -159,6 +162,7 @@ jerky: archer, chomps, golden island, jack links, oberto, old trapper, slim jim
 ketchup: heinz
 mac and cheese: annies, goodles, velveeta
 mayonnaise: best foods, hellmanns, kewpie
+mustard: frenchs mustard, grey poupon, guldens, maille
 nut: blue diamond, wonderful
 oat milk: oatly
 oatmeal: quaker
@@ -174,14 +178,16 @@ potato chip: boulder canyon, cape cod, herrs, kettle brand, lays, miss vickies,
   pringles, ruffles, utz
 pretzel: dots, snack factory, snyders
 protein bar: barebells, built bar, fitcrunch, perfect bar, power crunch,
-  pure protein, quest, rxbar, think thin, zone perfect
+  pure protein, quest, rx bar, rxbar, think thin, zone perfect
 ramen: buldak, indomie, maruchan, nissin, nongshim, shin ramyun
 ranch: hidden valley
 rice: bens original, kokuho, lundberg, mahatma, minute rice, nishiki,
   rice a roni, seeds of change
 salsa: herdez, pace
 sauce: chick fil a, lea perrins, lee kum kee, maggi, prego, stubbs, yoshida
-snack: chex mix, hippeas, pirates booty, pop tarts, rice krispies
+seaweed: gimme
+snack: aussie bites, bobos, chex mix, heavenly hunks, hippeas, nature bakery,
+  pirates booty, pop tarts, rice krispies, yoggies
 snack cake: entenmanns, hostess, little bites, little debbie, twinkies
 soup: campbells, progresso
 soy sauce: kikkoman

@@ -16,10 +16,12 @@ avocado: hass
 berry: blackberry, blueberry, cranberry, goldenberry, raspberry, strawberry
 cherry: rainier
 citrus: grapefruit, kumquat, lemon, lime, orange, pomelo
-orange: cara cara, mandarin, minneola, navel, satsuma, sumo, tangelo, valencia
+orange: blood orange, cara cara, mandarin, minneola, navel, satsuma, sumo,
+  tangelo, valencia
 date: deglet, medjool
-grape: autumn crisp, black grape, black seedless, concord, cotton candy grape,
-  green grape, green seedless, moon drop, muscat, red grape, red seedless
+grape: autumn crisp, black grape, black seedless, concord, cotton candy,
+  cotton candy grape, green grape, green seedless, moon drop, muscat, red globe,
+  red grape, red seedless
 mango: ataulfo
 melon: cantaloupe, galia, hami, honeydew, mini watermelon, watermelon
 pear: anjou, bartlett, bosc, comice
@@ -31,7 +33,7 @@ vegetable: artichoke, asparagus, beet, bok choy, broccoli, brussels sprout,
   pumpkin, radicchio, radish, rhubarb, rutabaga, sprout, squash, sweet potato,
   taro, tomatillo, tomato, turnip, vegetable tray, watercress, yuca
 broccoli: broccolini, floret
-corn: bicolor corn, corn cob, sweet corn
+corn: bi color, bicolor, bicolor corn, corn cob, sweet corn
 leafy greens: arugula, chard, collard, kale, lettuce, power greens, spinach
 lettuce: butter lettuce, iceberg, little gem, romaine, spring mix
 mushroom: baby bella, chanterelle, cremini, crimini, oyster mushroom,
@@ -44,14 +46,16 @@ pepper: bell pepper, chile, habanero, jalapeno, mini pepper, poblano, serrano,
 potato: baby potato, baking potato, creamer potato, fingerling, gold potato,
   red potato, russet, yukon gold
 squash: butternut, zucchini
-tomato: beefsteak tomato, campari, cherry tomato, cocktail tomato, grape tomato,
-  heirloom tomato, kumato, roma, tomato on vine
+tomato: angel sweet, beefsteak tomato, campari, cherry tomato, cocktail tomato,
+  flavor bomb, grape tomato, heirloom tomato, kumato, roma, snacking tomato,
+  sugar bomb, tomato on vine, wild wonder
 herb: basil, chive, cilantro, dill, mint, parsley, rosemary, sage, thyme
-salad: caesar, caesar salad, chopped salad, coleslaw, garden salad, salad blend,
-  salad kit, salad mix, spring mix
+salad: caesar, caesar salad, chopped kit, chopped salad, coleslaw, garden salad,
+  salad blend, salad kit, salad mix, spring mix, sweet kale
 nectarine: white nectarine
-cucumber: english cucumber, mini cucumber
+cucumber: english cucumber, mini cucumber, persian cucumber
 carrot: baby carrot
+lemon: meyer lemon
 `,
   brands: `
 banana: chiquita

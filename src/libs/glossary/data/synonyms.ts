@@ -93,7 +93,7 @@ prepared meal: ready meal
 prune: dried plum
 reading glasses: readers
 refrigerator: fridge
-rotisserie chicken: roast chicken
+rotisserie chicken: roast chicken, rotisserie
 salami: salame
 shoe: footwear
 shrimp: prawn
