@@ -14,7 +14,10 @@ async function searchFor({ app, page }, query) {
   await page.getByRole('searchbox').pressSequentially(query);
 }
 
-test('everyday words lead to the item and on to its receipt', async ({ app, page }) => {
+test('everyday words lead to the item and on to its receipt', async ({
+  app,
+  page,
+}) => {
   await app.openHome({ receipts: [RECEIPT] });
   await searchFor({ app, page }, 'toilet paper');
 
@@ -24,7 +27,10 @@ test('everyday words lead to the item and on to its receipt', async ({ app, page
   await expect(app.getByText('Hide from totals')).toBeVisible();
 });
 
-test('numbers that only start with the digits have their own heading', async ({ app, page }) => {
+test('numbers that only start with the digits have their own heading', async ({
+  app,
+  page,
+}) => {
   await app.openHome({ receipts: [RECEIPT] });
 
   await searchFor({ app, page }, '#08800');
@@ -44,7 +50,10 @@ test('a typo is corrected, and the screen says so', async ({ app, page }) => {
   await expect(app.getByText('KSORGWHLEMLK')).toBeVisible();
 });
 
-test('a recent search survives a restart until it is cleared', async ({ app, page }) => {
+test('a recent search survives a restart until it is cleared', async ({
+  app,
+  page,
+}) => {
   await app.openHome({ receipts: [RECEIPT] });
   await searchFor({ app, page }, 'whole milk');
   await page.keyboard.press('Enter');
@@ -59,7 +68,10 @@ test('a recent search survives a restart until it is cleared', async ({ app, pag
   await expect(app.getByText('Recent searches')).toBeHidden();
 });
 
-test('a locked offer leaves open results when Plus ends', async ({ app, page }) => {
+test('a locked offer leaves open results when Plus ends', async ({
+  app,
+  page,
+}) => {
   await app.openHome({ receipts: [RECEIPT] });
   const offers = Array.from({ length: 11 }, (_, index) =>
     buildOffer({ itemNumber: `70${index}`, name: `Trampoline ${index}` }),
@@ -84,7 +96,11 @@ test("a receipt's scanned barcode opens the receipt", async ({ app, page }) => {
   await app.getByText('Line up the barcode in the frame').waitFor();
 
   await page.evaluate(
-    value => window.devControls.device.camera.emitScan({ symbology: 'code128', value }),
+    value =>
+      window.devControls.device.camera.emitScan({
+        symbology: 'code128',
+        value,
+      }),
     RECEIPT.barcode,
   );
   await page.getByRole('button', { name: /Dec 28, 2026/ }).click();

@@ -25,12 +25,20 @@ async function typeQuery(query) {
   fireEvent.changeText(await screen.findByRole('searchbox'), query);
 }
 
+/** Also waits for the camera's answer to the access request. */
+async function startScan() {
+  const button = await screen.findByRole('button', { name: 'Scan a barcode' });
+  await act(async () => fireEvent.press(button));
+}
+
 test('an abbreviated purchase is shown with its readable name', async () => {
   await openSearch();
 
   await typeQuery('chicken thi');
 
-  expect(await screen.findByText('Organic boneless skinless thigh')).toBeVisible();
+  expect(
+    await screen.findByText('Organic boneless skinless thigh'),
+  ).toBeVisible();
 });
 
 test('the Offers filter hides purchases that are not on offer', async () => {
@@ -53,10 +61,11 @@ test('nonsense shows No results', async () => {
 
 test("scanning a receipt's barcode lists the receipt", async () => {
   const { device } = await openSearch();
-  await pressButton('Scan a barcode');
-  await screen.findByText('Line up the barcode in the frame');
+  await startScan();
 
-  act(() => device.camera.emitScan({ symbology: 'code128', value: RECEIPT_BARCODE }));
+  act(() =>
+    device.camera.emitScan({ symbology: 'code128', value: RECEIPT_BARCODE }),
+  );
 
   expect(await screen.findByText('Receipt with this barcode')).toBeVisible();
 });
@@ -65,7 +74,7 @@ test('a denied camera asks for the number instead', async () => {
   const { device } = await openSearch();
   device.camera.store.setState({ access: 'denied' });
 
-  await pressButton('Scan a barcode');
+  await startScan();
 
   expect(await screen.findByText(/Camera access is off/)).toBeOnTheScreen();
 });

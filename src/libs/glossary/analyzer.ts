@@ -4,6 +4,7 @@ import { convertWordToPhrase } from './expansions';
 import { selectHead } from './head';
 import { matchPhrases, type PhraseMatch } from './phrases';
 import { segmentName } from './segments';
+import { isWithin } from './tokens';
 import type { Expansion, NameAnalysis, TermMatch, TextRange } from './types';
 import { getGlossary } from '.';
 
@@ -51,7 +52,7 @@ function removeContradictions({
 
   return {
     segments: segments.map(segment =>
-      head && segment.start >= head.start && segment.end <= head.end
+      head && isWithin(segment, head)
         ? segment
         : { ...segment, expansions: segment.expansions.filter(isConsistent) },
     ),

@@ -1,7 +1,14 @@
 import type { Category } from '../../types/category';
 import { appendValue } from '../multimap';
 import { stemWord, tokenizeText } from './tokens';
-import type { Glossary, Phrase, SecondaryUse, Term, TermRole, Word } from './types';
+import type {
+  Glossary,
+  Phrase,
+  SecondaryUse,
+  Term,
+  TermRole,
+  Word,
+} from './types';
 
 interface DataLine {
   /** The text before the colon, if there is one. */
@@ -49,7 +56,10 @@ export function createGlossaryCompiler() {
   }
 
   function createPhrase(text: string): Phrase {
-    const words = tokenizeText(text).map(token => internWord(token.text));
+    // Most entries are one plain word, and tokenizing dominates the compile time.
+    const words = /^[a-z]+$/.test(text)
+      ? [internWord(text)]
+      : tokenizeText(text).map(token => internWord(token.text));
     return { text, words, key: words.map(word => word.stem).join(' ') };
   }
 
@@ -127,7 +137,9 @@ export function createGlossaryCompiler() {
     return (
       /^[a-z]{3}/.test(stem) &&
       !glossary.termsByKey.has(stem) &&
-      ![stem, spelling].some(text => glossary.expansionsByAbbreviation.has(text))
+      ![stem, spelling].some(text =>
+        glossary.expansionsByAbbreviation.has(text),
+      )
     );
   }
 

@@ -123,5 +123,7 @@ export const expandFragment = memoize((fragment: string): Expansion[] => {
   );
   return uniqBy(candidates, ({ phrase }) => phrase.key)
     .slice(0, MAX_EXPANSION_COUNT)
-    .map((expansion, index) => scaleConfidence(expansion, index === 0 ? 1 : ALTERNATIVE_FACTOR));
+    .map((expansion, index) =>
+      scaleConfidence(expansion, index === 0 ? 1 : ALTERNATIVE_FACTOR),
+    );
 });

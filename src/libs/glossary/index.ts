@@ -4,7 +4,12 @@ import { yieldToEventLoop } from '../scheduling';
 import { createGlossaryCompiler } from './compiler';
 import { dataByCategory } from './data';
 import { abbreviations } from './data/abbreviations';
-import { containers, descriptors, flavors, storeBrands } from './data/descriptors';
+import {
+  containers,
+  descriptors,
+  flavors,
+  storeBrands,
+} from './data/descriptors';
 import { synonyms } from './data/synonyms';
 import type { Glossary, Term } from './types';
 
@@ -21,7 +26,7 @@ const getCompilation = once(() => {
     () => compiler.addTerms(storeBrands, 'brand', null),
     () => compiler.addTerms(descriptors, 'descriptor', null),
     () => compiler.markSecondaryUse(flavors, 'flavor'),
-() => compiler.markSecondaryUse(containers, 'container'),
+    () => compiler.markSecondaryUse(containers, 'container'),
     () => compiler.addSynonyms(synonyms),
     () => compiler.addAbbreviations(abbreviations),
     compiler.deriveHints,

@@ -17,14 +17,20 @@ const MAX_SPLIT_LENGTH = 24;
 const PART_COST = 0.9;
 const UNKNOWN_LETTER_COST = 0.5;
 const UNKNOWN_REMAINDER_COST = 0.3;
-/** By part length: short words also occur inside longer ones by chance. */
-const SHORT_PART_FACTORS = [0, 0, 0.7, 0.85];
 /** Applied to the known parts of a word that also has an unknown part. */
 const PARTIAL_SPLIT_FACTOR = 0.75;
 
 /** A short end of `word` may be a word that the receipt's column width cut off. */
 function isTruncatedEnd(text: string, word: string): boolean {
   return text.length <= 2 && word.endsWith(text);
+}
+
+/** Short parts also occur inside longer words by chance, most of all syllables such as "ca". */
+function getShortPartFactor(text: string): number {
+  if (text.length <= 2) {
+    return /^[^aeiou]{2}$/.test(text) ? 0.7 : 0.4;
+  }
+  return text.length === 3 ? 0.85 : 1;
 }
 
 function getPartCost({ text, expansions }: Part, word: string): number {
@@ -37,7 +43,7 @@ function getPartCost({ text, expansions }: Part, word: string): number {
       (isRemainder ? UNKNOWN_REMAINDER_COST : 0)
     );
   }
-  const factor = text === word ? 1 : SHORT_PART_FACTORS[text.length] ?? 1;
+  const factor = text === word ? 1 : getShortPartFactor(text);
   return PART_COST + (1 - confidence * factor) * text.length;
 }
 
@@ -68,7 +74,10 @@ const splitWord = memoize((word: string): Part[] => {
     return [wholeWord];
   }
   const parts = findCheapestSplit(word);
-  const hasUnknownPart = parts.some(({ text, expansions }) => expansions.length === 0 && !isTruncatedEnd(text, word));
+  const hasUnknownPart = parts.some(
+    ({ text, expansions }) =>
+      expansions.length === 0 && !isTruncatedEnd(text, word),
+  );
   const factor = hasUnknownPart ? PARTIAL_SPLIT_FACTOR : 1;
   return parts.map(({ text, expansions }) => ({
     text,
@@ -76,14 +85,16 @@ const splitWord = memoize((word: string): Part[] => {
   }));
 });
 
-/** Splits only where every part is certain: "Testosterone" has no Oster in it. */
+/** Splits only into two certain parts: "Testosterone" has no Oster in it. */
 function splitFullWord(word: string): Part[] {
   const parts = splitWord(word);
   const isCertain = parts.every(
     ({ expansions }) =>
       (expansions[0]?.confidence ?? 0) >= MIN_FULL_NAME_CONFIDENCE,
   );
-  return isCertain ? parts : [{ text: word, expansions: [] }];
+  return isCertain && parts.length <= 2
+    ? parts
+    : [{ text: word, expansions: [] }];
 }
 
 export function segmentName(name: string): Segment[] {

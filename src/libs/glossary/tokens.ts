@@ -57,3 +57,7 @@ export function stemWord(word: string): string {
       .replace(/(.[^aeiou])y$/, '$1i')
   );
 }
+
+export function isWithin(inner: TextRange, outer: TextRange): boolean {
+  return outer.start <= inner.start && inner.end <= outer.end;
+}

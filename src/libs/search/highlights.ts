@@ -1,8 +1,24 @@
+import { partition, sortBy } from 'es-toolkit';
+import { isWithin } from '../glossary/tokens';
+import type { TextRange } from '../glossary/types';
 import { listNameKeys } from './nameKeys';
 
-export interface TextSpan {
+interface TextSpan {
   text: string;
   isHighlighted: boolean;
+}
+
+/** In order. A whole phrase counts only if none of its own words matched. */
+function listMatchedRanges(
+  name: string,
+  matchedKeys: ReadonlySet<string>,
+): TextRange[] {
+  const [impliedKeys, literalKeys] = partition(
+    listNameKeys(name).filter(({ key }) => matchedKeys.has(key)),
+    nameKey => nameKey.isImplied,
+  );
+  const phraseKeys = impliedKeys.filter(implied => !literalKeys.some(literal => isWithin(literal, implied)));
+  return sortBy([...literalKeys, ...phraseKeys], ['start']);
 }
 
 /** Splits `name` into spans, marking the words through which it matches `matchedKeys`. */
@@ -10,9 +26,7 @@ export function findHighlights(
   name: string,
   matchedKeys: ReadonlySet<string>,
 ): TextSpan[] {
-  const ranges = listNameKeys(name)
-    .filter(({ key }) => matchedKeys.has(key))
-    .sort((first, second) => first.start - second.start);
+  const ranges = listMatchedRanges(name, matchedKeys);
   const spans: TextSpan[] = [];
   let offset = 0;
   for (const { start, end } of ranges) {

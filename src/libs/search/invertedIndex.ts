@@ -1,12 +1,8 @@
 import { appendValue } from '../multimap';
-import { listNameKeys } from './nameKeys';
+import { listNameKeys, type NameKey } from './nameKeys';
 import { createVocabulary } from './vocabulary';
 
-export interface Posting {
-  weight: number;
-  isIdentity: boolean;
-  isImplied: boolean;
-}
+type Posting = Pick<NameKey, 'weight' | 'identity' | 'isImplied'>;
 
 export interface PostingList<Entry> {
   key: string;
@@ -42,7 +38,7 @@ export function createInvertedIndex<Entry>() {
       const previous = postings.get(entry) ?? nameKey;
       postings.set(entry, {
         weight: Math.max(previous.weight, nameKey.weight),
-        isIdentity: previous.isIdentity || nameKey.isIdentity,
+        identity: Math.max(previous.identity, nameKey.identity),
         isImplied: previous.isImplied && nameKey.isImplied,
       });
     }

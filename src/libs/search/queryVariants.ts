@@ -1,7 +1,6 @@
 import { uniqBy } from 'es-toolkit';
-import { getGlossary } from '../glossary';
 import { analyzeName } from '../glossary/analyzer';
-import { stemWord, tokenizeText } from '../glossary/tokens';
+import { isWithin, stemWord, tokenizeText } from '../glossary/tokens';
 import type { Vocabulary } from './vocabulary';
 
 const MIN_EXPANSION_CONFIDENCE = 0.8;
@@ -63,25 +62,8 @@ export function removeDescriptors(words: string[]): string[] {
     .filter(
       token =>
         !optionalMatches.some(
-          ({ start, end }) => start <= token.start && token.end <= end,
+          match => isWithin(token, match),
         ),
     )
     .map(token => token.text);
-}
-
-/**
- * Replaces a brand or a qualified name with its kind: "advil" → "ibuprofen",
- * "bottled water" → "water". Never "kiwi" → "fruit", which shares no word with it.
- */
-export function generalizeWords(words: string[]): string[] {
-  const term = getGlossary().termsByKey.get(words.map(stemWord).join(' '));
-  const stems = term?.names[0].key.split(' ') ?? [];
-  const kind = term?.parents
-    .map(parent => parent.names[0])
-    .find(
-      name =>
-        term.role === 'brand' ||
-        name.words.some(({ stem }) => stems.includes(stem)),
-    );
-  return kind ? tokenizeText(kind.text).map(token => token.text) : words;
 }

@@ -14,15 +14,15 @@ interface EntryScore {
   identityBonus: number;
 }
 
-export interface ScoredEntries<Entry> {
+interface ScoredEntries<Entry> {
   /** From 0 to 1, for each entry that matches every query word. */
   scores: Map<Entry, number>;
   matchedKeys: string[];
 }
 
 const MENTION_FACTOR = 0.6;
-const IDENTITY_BONUS = 0.15;
-const LAST_WORD_BONUS = 0.15;
+const IDENTITY_BONUS = 0.1;
+const LAST_WORD_BONUS = 0.2;
 const COVERAGE_BONUS = 0.1;
 /** For a phrase of which only the first words are typed: "toilet" for toilet paper. */
 const PARTIAL_PHRASE_FACTOR = 0.8;
@@ -96,7 +96,7 @@ function scoreWord<Entry>(
         return;
       }
       const wordScore = score * posting.weight;
-      const identityBonus = posting.isIdentity ? listBonus * wordScore : 0;
+      const identityBonus = posting.identity * listBonus * wordScore;
       const best = entryScores.get(entry);
       if (best) {
         best.wordScore = Math.max(best.wordScore, wordScore);

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import Fuse from 'fuse.js';
 import { getGlossary } from '../glossary';
 import { isNumeric, stemWord } from '../glossary/tokens';
@@ -67,13 +67,24 @@ function findNearestStem(stem: string, vocabulary: Vocabulary) {
     threshold: (maxErrorCount + 0.5) / stem.length,
   });
   const { wordsByStem } = getGlossary();
-  return minBy(
-    fuse.search(stem),
-    ({ item, score = 0 }) =>
-      score * stem.length +
-      (wordsByStem.has(item) ? 0 : 0.5) +
-      Math.abs(item.length - stem.length) / 20,
-  )?.item;
+  const candidates = fuse
+    .search(stem)
+    .map(({ item, score = 0 }) => ({
+      item,
+      errorCount: Math.round(score * stem.length),
+    }))
+    // Two errors at the end make another word: "organism", "organic".
+    .filter(
+      ({ item, errorCount }) =>
+        errorCount <= 1 || item.endsWith(stem.slice(-1)),
+    );
+  // Among equally near stems, prefers a glossary word, then a similar length.
+  const [nearest] = sortBy(candidates, [
+    'errorCount',
+    ({ item }) => !wordsByStem.has(item),
+    ({ item }) => Math.abs(item.length - stem.length),
+  ]);
+  return nearest?.item;
 }
 
 /** Returns the indexed word nearest to `word`, or `word`. Never changes a number or a real word. */

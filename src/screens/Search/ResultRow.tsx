@@ -36,6 +36,8 @@ interface SourceContent
   caption: string;
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** "12 times · last Dec 19" or "once · Jun 14" */
 function describePurchases(
   { purchaseCount, lastPurchaseDate }: PurchaseSummary,
@@ -44,7 +46,7 @@ function describePurchases(
   if (lastPurchaseDate === null) {
     return 'returned';
   }
-  const date = formatDate(lastPurchaseDate, today);
+  const date = formatDate(lastPurchaseDate, today).replace(/ /g, NO_BREAK_SPACE);
   return purchaseCount === 1
     ? joinDetails('once', date)
     : joinDetails(formatCount(purchaseCount, 'time'), `last ${date}`);

@@ -4,6 +4,7 @@ import {
   BarcodeScanner,
   type CameraFailure,
 } from '../../components/BarcodeScanner';
+import { Button } from '../../components/Button';
 import { LoadingState } from '../../components/LoadingState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -28,9 +29,9 @@ export function SearchScreen() {
     setQuery(text);
   }
 
-  function toggleScan() {
+  function startScan() {
     Keyboard.dismiss();
-    setIsScanning(!isScanning);
+    setIsScanning(true);
   }
 
   function reportCameraFailure(failure: CameraFailure) {
@@ -49,7 +50,7 @@ export function SearchScreen() {
     }
     if (query.trim() === '') {
       return (
-        <SearchStart onSelectQuery={changeQuery} onStartScan={toggleScan} />
+        <SearchStart onSelectQuery={changeQuery} onStartScan={startScan} />
       );
     }
     return (
@@ -68,14 +69,8 @@ export function SearchScreen() {
 
   return (
     <Screen
-      header={
-        <SearchHeader
-          query={query}
-          isScanning={isScanning}
-          onChangeQuery={changeQuery}
-          onToggleScan={toggleScan}
-        />
-      }
+      header={<SearchHeader query={query} onChangeQuery={changeQuery} />}
+      footer={isScanning && <Button variant="outlined" label="Stop scanning" onPress={() => setIsScanning(false)} />}
     >
       {renderBody()}
     </Screen>

@@ -1,3 +1,4 @@
+import { Button } from '../../components/Button';
 import { DividedRows } from '../../components/DividedRows';
 import { ListRow } from '../../components/ListRow';
 import { ScrollContent } from '../../components/ScrollContent';
@@ -22,6 +23,7 @@ export function SearchStart({ onSelectQuery, onStartScan }: Props) {
   }
   return (
     <ScrollContent keyboardDismissMode="on-drag">
+      <Button isCompact variant="outlined" icon="barcode-outline" label="Scan a barcode" onPress={onStartScan} />
       {queries.length > 0 && (
         <Column>
           <SectionHeader
@@ -58,9 +60,8 @@ export function SearchStart({ onSelectQuery, onStartScan }: Props) {
           <ListRow
             key="barcode"
             icon="barcode-outline"
-            title="Scan with the camera"
-            subtitle="Find a receipt or a saved product by its barcode."
-            onPress={onStartScan}
+            title="Scan or type a barcode"
+            subtitle="Finds a receipt or a saved product."
           />
         </DividedRows>
       </Column>

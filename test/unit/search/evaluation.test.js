@@ -5,7 +5,10 @@ import { getCategoryByName } from '../../../src/libs/categories/byName';
 import { createIndex, searchIds } from './support';
 
 function readFixtureLines(fileName) {
-  return readFileSync(join(__dirname, '../../fixtures/search', fileName), 'utf8')
+  return readFileSync(
+    join(__dirname, '../../fixtures/search', fileName),
+    'utf8',
+  )
     .split('\n')
     .filter(line => line !== '' && !line.startsWith('#'));
 }
@@ -31,7 +34,9 @@ function isFirstResultCorrect(query) {
 test('a correct product comes first for at least 95% of the queries', () => {
   const queries = uniq(products.flatMap(product => product.queries));
 
-  const accuracy = meanBy(queries, query => Number(isFirstResultCorrect(query)));
+  const accuracy = meanBy(queries, query =>
+    Number(isFirstResultCorrect(query)),
+  );
 
   expect(accuracy).toBeGreaterThanOrEqual(0.95);
 });
@@ -39,13 +44,17 @@ test('a correct product comes first for at least 95% of the queries', () => {
 test('nonsense and products never bought have no results', () => {
   const queries = readFixtureLines('unmatched-queries.txt');
 
-  expect(queries.filter(query => searchIds(index, query).length > 0)).toEqual([]);
+  expect(queries.filter(query => searchIds(index, query).length > 0)).toEqual(
+    [],
+  );
 });
 
 test('every product is found by its own receipt name', () => {
   const names = products.map(product => product.name);
 
-  expect(names.filter(name => !searchIds(index, name).includes(name))).toEqual([]);
+  expect(names.filter(name => !searchIds(index, name).includes(name))).toEqual(
+    [],
+  );
 });
 
 test('at least 95% of the names get their labelled category', () => {

@@ -36,6 +36,8 @@ describe('formatReadableName', () => {
     ['has no abbreviation', 'FRYER THIGHS'],
     ['has an unknown part', 'ORG XQZT'],
     ['is ambiguous', 'ORG GRN'],
+    ['rests on two letters', 'HD DRONE'],
+    ['would put a food in a non-food product', 'GILLETTE CRRT'],
   ])('is null for a name that %s', (_, name) => {
     expect(formatReadableName(name)).toBeNull();
   });

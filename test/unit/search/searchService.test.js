@@ -20,17 +20,24 @@ async function createApp(namesByItemNumber = { 123456: 'PAPER TOWEL' }) {
 }
 
 describe('numbers', () => {
-  test.each(['123456', '00123456', '#123456', 'Item # 123456', 'item no. 123456'])(
-    '"%s" finds the item number',
-    async query => {
-      const { search } = await createApp();
+  test.each([
+    '123456',
+    '00123456',
+    '#123456',
+    'Item # 123456',
+    'item no. 123456',
+  ])('"%s" finds the item number', async query => {
+    const { search } = await createApp();
 
-      expect(await search.searchItemNumbers(query)).toEqual(['123456']);
-    },
-  );
+    expect(await search.searchItemNumbers(query)).toEqual(['123456']);
+  });
 
   test('the exact number is kept apart from numbers that start with it', async () => {
-    const { search } = await createApp({ 1234: 'MILK', 12345: 'EGGS', 91234: 'RICE' });
+    const { search } = await createApp({
+      1234: 'MILK',
+      12345: 'EGGS',
+      91234: 'RICE',
+    });
 
     expect(await search.searchAll('1234')).toMatchObject({
       products: [{ itemNumber: '1234' }],
@@ -57,7 +64,11 @@ describe('numbers', () => {
     'the saved barcode entered as "%s" finds its product',
     async query => {
       const { search, saved } = await createApp();
-      await saved.saveProduct({ itemNumber: '777', name: 'Tissues', barcode: PRODUCT_BARCODE });
+      await saved.saveProduct({
+        itemNumber: '777',
+        name: 'Tissues',
+        barcode: PRODUCT_BARCODE,
+      });
 
       expect(await search.searchItemNumbers(query)).toEqual(['777']);
     },
@@ -90,7 +101,10 @@ describe('sources', () => {
   test('a result has the last price and date', async () => {
     const { search, archive } = await createApp();
     await archive.appendReceipts([
-      buildReceipt({ purchaseDate: '2027-01-02', lines: [buildLine({ unitPrice: 1599 })] }),
+      buildReceipt({
+        purchaseDate: '2027-01-02',
+        lines: [buildLine({ unitPrice: 1599 })],
+      }),
     ]);
 
     const { products } = await search.searchAll('paper towels');
@@ -115,7 +129,9 @@ describe('sources', () => {
     const { search, catalog } = await createApp();
     await search.searchAll('salmon');
 
-    await catalog.storeOffers([buildOffer({ itemNumber: '555', name: 'Salmon' })]);
+    await catalog.storeOffers([
+      buildOffer({ itemNumber: '555', name: 'Salmon' }),
+    ]);
 
     expect(await search.searchOfferIds('salmon')).toEqual(['offer-555']);
   });
@@ -141,7 +157,9 @@ describe('sources', () => {
 
   test('a purchase keeps the name of an offer that has left the catalog', async () => {
     const { search, catalog } = await createApp({ 555: 'GRM 7QT' });
-    await catalog.storeOffers([buildOffer({ itemNumber: '555', name: 'Digital Air Fryer' })]);
+    await catalog.storeOffers([
+      buildOffer({ itemNumber: '555', name: 'Digital Air Fryer' }),
+    ]);
     await catalog.storeOffers([buildOffer()]);
 
     expect(await search.searchItemNumbers('air fryer')).toEqual(['555']);
@@ -151,7 +169,11 @@ describe('sources', () => {
     const { search, saved } = await createApp();
     await search.searchAll('garage');
 
-    await saved.saveProduct({ itemNumber: '123456', name: 'PAPER TOWEL', customName: 'Garage rolls' });
+    await saved.saveProduct({
+      itemNumber: '123456',
+      name: 'PAPER TOWEL',
+      customName: 'Garage rolls',
+    });
 
     expect(await search.searchItemNumbers('garage')).toEqual(['123456']);
   });
@@ -207,7 +229,13 @@ describe('without Plus', () => {
     const { products } = await search.searchAll('salmon');
 
     expect(products).toMatchObject([
-      { title: 'SALMON', subtitle: null, names: ['SALMON'], offers: [], saved: null },
+      {
+        title: 'SALMON',
+        subtitle: null,
+        names: ['SALMON'],
+        offers: [],
+        saved: null,
+      },
     ]);
   });
 
@@ -271,6 +299,9 @@ describe('recent searches', () => {
   test('each one is counted as a use', async () => {
     const { usage } = await recordSearches(['milk', 'eggs']);
 
-    expect(await usage.listCounters()).toContainEqual({ name: 'searches', count: 2 });
+    expect(await usage.listCounters()).toContainEqual({
+      name: 'searches',
+      count: 2,
+    });
   });
 });

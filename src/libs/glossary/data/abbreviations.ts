@@ -93,7 +93,7 @@ extra virgin: ev, xv
 extra virgin olive oil: evoo
 fabric: fab
 fat free: ff
-fillet: fil, flt
+fillet: flt
 flour: flr
 food: fd
 foster farms: ff
@@ -174,7 +174,7 @@ organic: og, or, org, orgc, orgn, orgnc
 original: orig
 pack: pck, pk, pkg
 pajamas: pj, pjs
-paper: pap, ppr
+paper: ppr
 paper towel: pt, towel
 parmesan: parm
 peanut: pnt, pnut
