@@ -17,7 +17,9 @@ function listMatchedRanges(
     listNameKeys(name).filter(({ key }) => matchedKeys.has(key)),
     nameKey => nameKey.isImplied,
   );
-  const phraseKeys = impliedKeys.filter(implied => !literalKeys.some(literal => isWithin(literal, implied)));
+  const phraseKeys = impliedKeys.filter(
+    implied => !literalKeys.some(literal => isWithin(literal, implied)),
+  );
   return sortBy([...literalKeys, ...phraseKeys], ['start']);
 }
 

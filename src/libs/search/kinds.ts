@@ -18,8 +18,9 @@ export function findBroaderKind(words: string[]): Term | undefined {
 
 /** Whether `name` states `kind` or a brand of it, and nothing narrower: dog food is no cat food. */
 export function isPlainKind(name: string, kind: Term): boolean {
-  const term = analyzeName(name).head?.term;
+  const { head, matches } = analyzeName(name);
   return (
-    term === kind || (term?.role === 'brand' && term.parents.includes(kind))
+    matches.some(({ term }) => term === kind) ||
+    (head?.term.role === 'brand' && head.term.parents.includes(kind))
   );
 }

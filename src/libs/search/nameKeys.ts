@@ -108,6 +108,12 @@ function listTermKeys(
   return keys;
 }
 
+/** Receipts seldom print "frozen", but members search for it. It has no range to highlight. */
+const FROZEN_KEY: NameKey = {
+  ...createWordKey('frozen', PARENT_WEIGHT, { start: 0, end: 0 }),
+  isImplied: true,
+};
+
 /** Everything by which `name` is found. A key can occur more than once. */
 export function listNameKeys(name: string): NameKey[] {
   const analysis = analyzeName(name);
@@ -120,5 +126,6 @@ export function listNameKeys(name: string): NameKey[] {
     ...analysis.matches.flatMap(match =>
       listTermKeys(match, analysis.head, headIdentity),
     ),
+    ...(getCategoryByName(name) === 'frozen' ? [FROZEN_KEY] : []),
   ].filter(({ weight }) => weight >= MIN_WEIGHT);
 }

@@ -4,22 +4,20 @@ import { isWithin, stemWord, tokenizeText } from '../glossary/tokens';
 import type { Vocabulary } from './vocabulary';
 
 const MIN_EXPANSION_CONFIDENCE = 0.8;
+const MIN_PART_LENGTH = 3;
 
 /** "tp" → toilet, paper; "papertowels" → paper, towel */
-function expandWords(words: string[]): string[] {
-  return words.flatMap(word => {
-    const expansions = analyzeName(word).segments.map(
-      segment => segment.expansions[0],
-    );
-    const confidentWords = expansions.map(expansion =>
-      expansion && expansion.confidence >= MIN_EXPANSION_CONFIDENCE
-        ? expansion.phrase.words.map(({ spelling }) => spelling)
-        : [],
-    );
-    return confidentWords.every(spellings => spellings.length > 0)
-      ? confidentWords.flat()
-      : word;
-  });
+function expandWord(word: string): string[] {
+  const spellings: string[] = [];
+  for (const { text, expansions } of analyzeName(word).segments) {
+    const [best] = expansions;
+    const isShortPart = text !== word && text.length < MIN_PART_LENGTH;
+    if (!best || best.confidence < MIN_EXPANSION_CONFIDENCE || isShortPart) {
+      return [word];
+    }
+    spellings.push(...best.phrase.words.map(({ spelling }) => spelling));
+  }
+  return spellings;
 }
 
 /** blue, berries → "blueberries" */
@@ -42,7 +40,7 @@ export function listQueryVariants(
   vocabulary: Vocabulary,
 ): string[][] {
   return uniqBy(
-    [words, expandWords(words), joinCompounds(words, vocabulary)],
+    [words, words.flatMap(expandWord), joinCompounds(words, vocabulary)],
     variant => variant.map(stemWord).join(' '),
   );
 }
@@ -59,11 +57,6 @@ export function removeDescriptors(words: string[]): string[] {
       confidence === 1 && (term.category === null || term.role === 'hint'),
   );
   return tokenizeText(query)
-    .filter(
-      token =>
-        !optionalMatches.some(
-          match => isWithin(token, match),
-        ),
-    )
+    .filter(token => !optionalMatches.some(match => isWithin(token, match)))
     .map(token => token.text);
 }

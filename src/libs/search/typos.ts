@@ -21,11 +21,16 @@ function isGlossaryPrefix(word: string): boolean {
 
 /** fuse.js counts two swapped letters as two errors, so swaps are tried first. */
 function findTransposition(word: string, vocabulary: Vocabulary) {
-  return Array.from(word.slice(1), (letter, index) =>
+  const stems = Array.from(word.slice(1), (letter, index) =>
     stemWord(
       word.slice(0, index) + letter + word[index] + word.slice(index + 2),
     ),
-  ).find(vocabulary.hasStem);
+  );
+  const [completion] =
+    word.length >= LONG_WORD_LENGTH
+      ? stems.flatMap(vocabulary.findByPrefix)
+      : [];
+  return stems.find(vocabulary.hasStem) ?? completion;
 }
 
 /** A cheap filter that leaves fuse.js a few dozen stems at most. */

@@ -46,7 +46,10 @@ function describePurchases(
   if (lastPurchaseDate === null) {
     return 'returned';
   }
-  const date = formatDate(lastPurchaseDate, today).replace(/ /g, NO_BREAK_SPACE);
+  const date = formatDate(lastPurchaseDate, today).replace(
+    / /g,
+    NO_BREAK_SPACE,
+  );
   return purchaseCount === 1
     ? joinDetails('once', date)
     : joinDetails(formatCount(purchaseCount, 'time'), `last ${date}`);

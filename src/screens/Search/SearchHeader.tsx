@@ -12,10 +12,7 @@ interface Props {
   onChangeQuery(query: string): void;
 }
 
-export function SearchHeader({
-  query,
-  onChangeQuery,
-}: Props) {
+export function SearchHeader({ query, onChangeQuery }: Props) {
   const navigation = useAppNavigation();
   const recordSearch = useRecordSearch();
   return (

@@ -70,7 +70,15 @@ export function SearchScreen() {
   return (
     <Screen
       header={<SearchHeader query={query} onChangeQuery={changeQuery} />}
-      footer={isScanning && <Button variant="outlined" label="Stop scanning" onPress={() => setIsScanning(false)} />}
+      footer={
+        isScanning && (
+          <Button
+            variant="outlined"
+            label="Stop scanning"
+            onPress={() => setIsScanning(false)}
+          />
+        )
+      }
     >
       {renderBody()}
     </Screen>

@@ -23,7 +23,13 @@ export function SearchStart({ onSelectQuery, onStartScan }: Props) {
   }
   return (
     <ScrollContent keyboardDismissMode="on-drag">
-      <Button isCompact variant="outlined" icon="barcode-outline" label="Scan a barcode" onPress={onStartScan} />
+      <Button
+        isCompact
+        variant="outlined"
+        icon="barcode-outline"
+        label="Scan a barcode"
+        onPress={onStartScan}
+      />
       {queries.length > 0 && (
         <Column>
           <SectionHeader

@@ -25,6 +25,7 @@ describe('matching', () => {
     ['an unfinished synonym', 'toilet pa', '**KS BATH**'],
     ['what a cut is of', 'chicken thighs', 'ORGNC BS THG'],
     ['what a brand is', 'diapers', 'HUGGIES 4'],
+    ['frozen food that is not called so', 'frozen waffles', 'EGGO 72CT'],
     ['a kind of product', 'cheese', 'MANCHEGO'],
     ['a truncated word outside the glossary', 'zorblatt', 'ZORBLA'],
     ['an abbreviated word outside the glossary', 'zorblatt', 'ZRBLT'],
@@ -65,6 +66,12 @@ describe('a query that matches nothing as typed', () => {
     ['a wrong letter', 'salmin', 'SALMON', 'salmon'],
     ['an extra letter', 'bananna', 'BANANAS', 'banana'],
     ['swapped letters', 'mlik', 'MILK', 'milk'],
+    [
+      'swapped letters in an unfinished word',
+      'strwab',
+      'STRAWBERRIES',
+      'strawberry',
+    ],
     ['a wrong initial', 'sinnamon', 'CINNAMON', 'cinnamon'],
     ['two errors in a long word', 'brocolli', 'BROCCOLI', 'broccoli'],
     ['a descriptor that the name lacks', 'organic lemons', 'LEMONS', 'lemons'],
@@ -118,7 +125,10 @@ describe('ranking', () => {
   test('of two equally often bought products, the plainer one is first', async () => {
     const index = await createIndex(['LEMON CARROT', 'ORG CARROTS']);
 
-    expect(searchIds(index, 'carrots')).toEqual(['ORG CARROTS', 'LEMON CARROT']);
+    expect(searchIds(index, 'carrots')).toEqual([
+      'ORG CARROTS',
+      'LEMON CARROT',
+    ]);
   });
 
   test('of two equally relevant products, the more often bought is first', async () => {
