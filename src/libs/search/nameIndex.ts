@@ -8,8 +8,8 @@ import {
   type NamedDocument,
 } from './nameSearch';
 
-/** Keeps each task within about a frame on Hermes. */
-const NAMES_PER_TASK = 20;
+/** About a frame of work on Hermes. Less would idle: a phone runs the next task a frame later. */
+const NAMES_PER_TASK = 40;
 
 async function processInTasks<T>(
   values: T[],
