@@ -4,8 +4,7 @@ import type { Offer } from '../../types/offer';
 import type { Timestamp } from '../../types/primitives';
 import type { SavedProduct } from '../../types/saved';
 import { formatShortDate } from '../dateFormat';
-import { formatDeal } from '../offers/offerText';
-import { formatRestrictions } from '../saved/restrictionText';
+import { formatDeal, listRestrictions } from '../offers/offerText';
 import { joinDetails } from '../text';
 
 /** Stable, so that posting an alert again replaces its notification. */
@@ -25,7 +24,7 @@ export function createAlert(
     title: product.customName ?? offer.name,
     body: joinDetails(
       `${formatDeal(offer)} through ${formatShortDate(offer.validTo)}`,
-      formatRestrictions(offer),
+      ...listRestrictions(offer),
     ),
   };
 }

@@ -9,7 +9,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useToday';
 import { formatDate, formatTime } from '../../libs/dateFormat';
 import { toLocalDate } from '../../libs/dates';
-import { joinDetails } from '../../libs/text';
 import { sizes, spacing } from '../../libs/theme/layout';
 import type { AlertLogEntry, AlertStatus } from '../../types/alert';
 import type { LocalDate } from '../../types/primitives';
@@ -52,9 +51,7 @@ export function AlertRow({ entry }: { entry: AlertLogEntry }) {
         <Column fill style={styles.description}>
           <Text variant="bodyStrong">{title}</Text>
           <Text>{body}</Text>
-          <Text variant="caption">
-            {joinDetails(`#${itemNumber}`, formatStatus(entry, today))}
-          </Text>
+          <Text variant="caption">{formatStatus(entry, today)}</Text>
         </Column>
         <Icon name="chevron-forward" size={18} color="secondaryText" />
       </Row>

@@ -47,7 +47,7 @@ export function EditProductForm({ entry, isRemoving, onRemove }: Props) {
         control={control}
         name="customName"
         label="Your name for it"
-        hint="Used in Saved and in alerts. Leave it empty for the usual name."
+        hint="Leave it empty to use the name above."
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />

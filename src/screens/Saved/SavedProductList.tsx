@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Divider } from '../../components/Divider';
 import { Footnote } from '../../components/Footnote';
 import { List } from '../../components/List';
@@ -14,6 +15,9 @@ import { EmptyIntroduction } from './EmptyIntroduction';
 import { SavedCard } from './SavedCard';
 import { Suggestions } from './Suggestions';
 
+/** At the default text size, the width that a name and a price need side by side. */
+const MIN_REGULAR_WIDTH = 360;
+
 /** A string is a section title. */
 type ListItem = string | SavedEntry;
 
@@ -23,6 +27,8 @@ function createSection(title: string, entries: SavedEntry[]): ListItem[] {
 
 export function SavedProductList({ list }: { list: SavedList }) {
   const navigation = useAppNavigation();
+  const [width, setWidth] = useState(MIN_REGULAR_WIDTH);
+  const isNarrow = width / PixelRatio.getFontScale() < MIN_REGULAR_WIDTH;
   const entries = [...list.onOffer, ...list.watching];
   const addAction = {
     label: 'Add product',
@@ -36,6 +42,7 @@ export function SavedProductList({ list }: { list: SavedList }) {
         ...createSection('Watching', list.watching),
       ]}
       keyExtractor={item => (typeof item === 'string' ? item : item.itemNumber)}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       getItemType={item => typeof item}
       renderItem={({ item, index }) =>
         typeof item === 'string' ? (
@@ -44,7 +51,7 @@ export function SavedProductList({ list }: { list: SavedList }) {
             action={index === 0 ? addAction : undefined}
           />
         ) : (
-          <SavedCard entry={item} />
+          <SavedCard entry={item} isNarrow={isNarrow} />
         )
       }
       ListHeaderComponent={
