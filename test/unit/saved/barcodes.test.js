@@ -68,6 +68,13 @@ describe('a typed barcode', () => {
   });
 });
 
+test('UPC-E encodes check digit 5 as the parity pattern EOOEEO', () => {
+  const expected = '101 0110011 0010011 0111101 0011101 0111001 0101111 010101';
+  expect(encodeBarcode({ symbology: 'upcE', value: '01234565' })).toBe(
+    expected.replaceAll(' ', ''),
+  );
+});
+
 test('a missing check digit is not appended', () => {
   expect(encodeBarcode({ symbology: 'upcA', value: '01234567890' })).toBeNull();
 });
