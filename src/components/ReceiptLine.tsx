@@ -8,7 +8,14 @@ import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
-function CouponLine({ line }: { line: ParsedLine }) {
+interface Props {
+  line: ParsedLine;
+  previousLine: ParsedLine | undefined;
+  category: Category;
+}
+
+/** Names its item only when it does not follow that item. */
+function CouponLine({ line, previousLine }: Omit<Props, 'category'>) {
   const isSaving = line.lineTotal <= 0;
   const color = isSaving ? 'saving' : 'secondaryText';
   return (
@@ -17,7 +24,9 @@ function CouponLine({ line }: { line: ParsedLine }) {
       <Column fill>
         <Text variant="captionStrong" color={color}>
           {isSaving ? 'Instant savings' : 'Savings reversed'}
-          <Text variant="caption"> · #{line.itemNumber}</Text>
+          {previousLine?.itemNumber !== line.itemNumber && (
+            <Text variant="caption"> · #{line.itemNumber}</Text>
+          )}
         </Text>
       </Column>
       <Text isNumeric variant="captionStrong" color={color}>
@@ -27,14 +36,9 @@ function CouponLine({ line }: { line: ParsedLine }) {
   );
 }
 
-interface Props {
-  line: ParsedLine;
-  category: Category;
-}
-
-export function ReceiptLine({ line, category }: Props) {
+export function ReceiptLine({ line, previousLine, category }: Props) {
   if (line.kind === 'coupon') {
-    return <CouponLine line={line} />;
+    return <CouponLine line={line} previousLine={previousLine} />;
   }
   return (
     <Column>

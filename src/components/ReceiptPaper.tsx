@@ -66,11 +66,12 @@ function TotalRow({ label, amount, variant }: TotalRowProps) {
   );
 }
 
-function renderPlainLine(line: ParsedLine) {
+function renderPlainLine(line: ParsedLine, previousLine?: ParsedLine) {
   return (
     <View accessible style={styles.line}>
       <ReceiptLine
         line={line}
+        previousLine={previousLine}
         category={resolveCategory(line.name, line.department)}
       />
     </View>
@@ -80,7 +81,7 @@ function renderPlainLine(line: ParsedLine) {
 interface Props<Line extends ParsedLine> {
   receipt: Omit<PrintedReceipt, 'lines'> & { lines: Line[] };
   /** A line spans the paper's full width, and its layout is relative to the paper. */
-  renderLine?(line: Line): ReactNode;
+  renderLine?(line: Line, previousLine?: Line): ReactNode;
   /** Shown below the total. */
   children?: ReactNode;
 }
@@ -99,7 +100,9 @@ export function ReceiptPaper<Line extends ParsedLine>({
           <DashedDivider />
         </Column>
         {receipt.lines.map((line, index) => (
-          <Fragment key={index}>{renderLine(line)}</Fragment>
+          <Fragment key={index}>
+            {renderLine(line, receipt.lines[index - 1])}
+          </Fragment>
         ))}
         {receipt.lines.length === 0 && (
           <Text variant="caption" align="center" style={styles.line}>

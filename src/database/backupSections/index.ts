@@ -17,7 +17,6 @@ export const backupSections: readonly BackupSection[] = [
 export const backupTopics: readonly Topic[] = [
   'adjustmentMarks',
   'alertLog',
-  'recentSearches',
   'saved',
   'settings',
 ];

@@ -59,9 +59,10 @@ export function ReceiptContent({ receipt, highlightedItemNumber }: Props) {
       <View onLayout={event => setPaperY(event.nativeEvent.layout.y)}>
         <ReceiptPaper
           receipt={receipt}
-          renderLine={line => (
+          renderLine={(line, previousLine) => (
             <StoredLine
               line={line}
+              previousLine={previousLine}
               isHighlighted={line.itemNumber === highlightedItemNumber}
               onLayout={
                 line === firstHighlightedLine

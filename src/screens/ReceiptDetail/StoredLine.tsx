@@ -9,15 +9,27 @@ import type { LineItem } from '../../types/receipt';
 
 interface Props extends Pick<ViewProps, 'onLayout'> {
   line: LineItem;
+  previousLine: LineItem | undefined;
   isHighlighted: boolean;
 }
 
 /** A product line opens its item and can be saved; coupons and fees are plain text. */
-export function StoredLine({ line, isHighlighted, onLayout }: Props) {
+export function StoredLine({
+  line,
+  previousLine,
+  isHighlighted,
+  onLayout,
+}: Props) {
   const { colors } = useTheme();
   const navigation = useAppNavigation();
   const { itemNumber, name } = line;
-  const content = <ReceiptLine line={line} category={line.category} />;
+  const content = (
+    <ReceiptLine
+      line={line}
+      previousLine={previousLine}
+      category={line.category}
+    />
+  );
   return (
     <View
       onLayout={onLayout}

@@ -40,13 +40,22 @@ export const archiveViewSchema = [
    FROM line_items LEFT JOIN items USING (item_number)`,
 
   // Unit prices and rates from receipts with certain quantities, and from facts.
+  // A fact that states a package's rate supersedes the same package without one.
   `CREATE VIEW shelf_prices AS
-   SELECT item_number, line_items.purchase_date, receipt_id, unit_price,
-     rate_mills, rate_unit, line_total < 0 AS is_return
-   FROM line_items JOIN resolved_receipts ON resolved_receipts.id = receipt_id
-   WHERE line_items.kind = 'product' AND NOT has_hidden_quantities
-   UNION ALL
-   SELECT item_number, purchase_date, receipt_id, unit_price,
-     rate_mills, rate_unit, is_return = 1
-   FROM item_facts WHERE unit_price IS NOT NULL`,
+   SELECT * FROM (
+     SELECT item_number, line_items.purchase_date, receipt_id, unit_price,
+       rate_mills, rate_unit, line_total < 0 AS is_return
+     FROM line_items JOIN resolved_receipts ON resolved_receipts.id = receipt_id
+     WHERE line_items.kind = 'product' AND NOT has_hidden_quantities
+     UNION ALL
+     SELECT item_number, purchase_date, receipt_id, unit_price,
+       rate_mills, rate_unit, is_return = 1
+     FROM item_facts WHERE unit_price IS NOT NULL
+   ) AS price
+   WHERE rate_mills IS NOT NULL OR NOT EXISTS (
+     SELECT 1 FROM item_facts AS fact
+     WHERE fact.receipt_id = price.receipt_id
+       AND fact.item_number = price.item_number
+       AND fact.unit_price = price.unit_price
+       AND fact.rate_mills IS NOT NULL)`,
 ];
