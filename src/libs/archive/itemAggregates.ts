@@ -1,3 +1,4 @@
+import { compact, identity, minBy } from 'es-toolkit';
 import type { ArchiveRecord, ItemFact } from '../../types/archive';
 import type {
   Cents,
@@ -6,7 +7,8 @@ import type {
   LocalTime,
 } from '../../types/primitives';
 import type { Rate } from '../../types/receipt';
-import { listPaidLines } from '../receipts/paid';
+import { listPaidLines, type PaidLine } from '../receipts/paid';
+import { inferQuantity } from '../receipts/quantities';
 import {
   hasUncertainQuantities,
   isBetterName,
@@ -14,12 +16,12 @@ import {
   resolveField,
 } from './facts';
 
-export interface Purchase {
+interface Purchase {
   receiptId: string;
   date: LocalDate;
   time: LocalTime | null;
   receiptTotal: Cents;
-  /** Null where the receipt hides quantities. */
+  /** Null where the quantity is hidden and no fact states it. */
   quantity: number | null;
   lineTotal: Cents;
   paidTotal: Cents;
@@ -144,6 +146,17 @@ function addPurchase(item: ItemAggregate, purchase: Purchase): void {
   }
 }
 
+/** On a receipt that hides quantities, a duplicate may have stated the unit price. */
+function resolveQuantity(record: ArchiveRecord, paid: PaidLine): number | null {
+  if (paid.quantity !== 1) {
+    return paid.quantity;
+  }
+  const quantities = record.itemFacts
+    .filter(fact => fact.itemNumber === paid.line.itemNumber)
+    .map(fact => fact.unitPrice && inferQuantity(paid.lineTotal, fact.unitPrice));
+  return minBy(compact(quantities), identity) ?? null;
+}
+
 /** Updates `aggregates` in place. Each record must be added exactly once. */
 export function aggregateRecord(
   aggregates: ItemAggregates,
@@ -176,7 +189,7 @@ export function aggregateRecord(
         date,
         time,
         receiptTotal: record.total,
-        quantity: isUncertain && paid.quantity === 1 ? null : paid.quantity,
+        quantity: isUncertain ? resolveQuantity(record, paid) : paid.quantity,
         lineTotal: paid.lineTotal,
         paidTotal: paid.paidTotal,
       });

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { sumBy } from 'es-toolkit';
 import { createWasmConnection } from '../../../dev/node/sqlite';
 import { selectMarks } from '../../../src/database/adjustmentMarks';
-import { selectAlertsByStatus } from '../../../src/database/alertLog';
+import { alertLogSection } from '../../../src/database/backupSections/alertLog';
 import { createReceiptKey } from '../../../src/libs/receipts/key';
 import { buildReceipt } from '../../support/builders';
 import { createTestApp, createTestDevice } from '../../support/testApp';
@@ -16,12 +16,14 @@ function readFixture(name) {
 async function openDatabaseFixture() {
   const { capi, oo1, wasm } = await globalThis.esmLoaders.loadSqlite();
   const bytes = readFixture('haulbook.db');
+  const pointer = wasm.alloc(bytes.length);
+  wasm.heap8u().set(bytes, pointer);
   const database = new oo1.DB(':memory:');
   database.checkRc(
     capi.sqlite3_deserialize(
       database,
       'main',
-      wasm.allocFromTypedArray(bytes),
+      pointer,
       bytes.length,
       bytes.length,
       capi.SQLITE_DESERIALIZE_RESIZEABLE,
@@ -87,7 +89,7 @@ describe.each([
 
   test('keeps the alert log', async () => {
     expect(
-      await selectAlertsByStatus(services.database, 'shown'),
+      await alertLogSection.exportRows(services.database),
     ).toMatchObject([{ itemNumber: '123456', offerId: 'offer-123456' }]);
   });
 
