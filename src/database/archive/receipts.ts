@@ -15,10 +15,10 @@ export function selectReceipts(
   return selectJson(
     sql,
     `SELECT json_object('id', id, 'kind', kind, ${RECEIPT_FIELDS},
-       'lines', (
+       'lines', json((
          SELECT json_group_array(json_object('id', id, 'receiptId', receipt_id,
            'category', category, ${LINE_FIELDS}) ORDER BY position)
-         FROM resolved_lines WHERE receipt_id = resolved_receipts.id)) AS json
+         FROM resolved_lines WHERE receipt_id = resolved_receipts.id))) AS json
      FROM resolved_receipts ${clauses}`,
     params,
   );

@@ -4,7 +4,8 @@ import type { ParsedReceipt } from '../../types/receipt';
 import type { SqlExecutor, SqlValue } from '../../types/sql';
 
 // Receipts are assembled as JSON in SQLite: one string per receipt crosses the
-// native boundary much faster than one row object per line.
+// native boundary much faster than one row object per line. A subquery yields
+// plain text, so each is wrapped in json().
 
 export const RATE_JSON = `iif(rate_mills IS NULL, NULL,
   json_object('mills', rate_mills, 'unit', rate_unit))`;
@@ -27,17 +28,17 @@ export const RECEIPT_FIELDS = `'key', key, 'source', source,
 /** `itemCondition` limits the lines and item facts. */
 function createRecordFields(itemCondition = 'true'): string {
   return `${RECEIPT_FIELDS},
-    'lines', (
+    'lines', json((
       SELECT json_group_array(json_object(${LINE_FIELDS}) ORDER BY position)
-      FROM line_items WHERE receipt_id = receipts.id AND ${itemCondition}),
-    'receiptFacts', (
+      FROM line_items WHERE receipt_id = receipts.id AND ${itemCondition})),
+    'receiptFacts', json((
       SELECT json_group_array(json_object('field', field, 'value', value) ORDER BY field, value)
-      FROM receipt_facts WHERE receipt_id = receipts.id),
-    'itemFacts', (
+      FROM receipt_facts WHERE receipt_id = receipts.id)),
+    'itemFacts', json((
       SELECT json_group_array(json_object('itemNumber', item_number, 'name', name,
         'department', department, 'unitPrice', unit_price, 'rate', ${RATE_JSON},
         'isReturn', json(iif(is_return, 'true', 'false'))) ORDER BY position)
-      FROM item_facts WHERE receipt_id = receipts.id AND ${itemCondition})`;
+      FROM item_facts WHERE receipt_id = receipts.id AND ${itemCondition}))`;
 }
 
 /** Runs a query whose only column is named `json`. */
