@@ -1,4 +1,3 @@
-import { toByteArray } from 'base64-js';
 import { extractPdfText } from '../../src/device/pdf/extractPdfText';
 import type { PdfText } from '../../src/types/device/pdfText';
 import type { EsmLoaders } from './esmLoaders';
@@ -7,7 +6,7 @@ import type { EsmLoaders } from './esmLoaders';
 export function createNodePdfText({ loadPdfJs }: EsmLoaders): PdfText {
   return {
     extractText: async base64 =>
-      extractPdfText(await loadPdfJs(), toByteArray(base64)),
+      extractPdfText(await loadPdfJs(), atob(base64)),
     WorkerHost: () => null,
   };
 }

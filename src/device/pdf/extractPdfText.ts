@@ -23,10 +23,10 @@ async function extractPageItems(page: PdfJs.PDFPageProxy) {
 /** Runs wherever pdf.js can: in the bundled page and in Node. Never rejects. */
 export async function extractPdfText(
   { getDocument, VerbosityLevel }: typeof PdfJs,
-  bytes: Uint8Array,
+  binaryString: string,
 ): Promise<PdfExtraction> {
   const loadingTask = getDocument({
-    data: bytes,
+    data: binaryString,
     isEvalSupported: false,
     // Otherwise a damaged content stream silently yields partial text.
     stopAtErrors: true,

@@ -25,10 +25,7 @@ function postToHost(message: PageMessage) {
 
 async function handleMessage({ data }: { data: unknown }) {
   if (typeof data === 'string') {
-    const bytes = Uint8Array.from(window.atob(data), character =>
-      character.charCodeAt(0),
-    );
-    const extraction = await extractPdfText(pdfJs, bytes);
+    const extraction = await extractPdfText(pdfJs, window.atob(data));
     postToHost({ type: 'result', extraction });
   }
 }

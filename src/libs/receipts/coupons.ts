@@ -5,6 +5,7 @@ import { normalizeNumber } from '../text';
 const NUMERIC_COUPON_NAME = /^(?:(?:TPD ?)?\/|#) ?\d+$/i;
 const COUPON_NAME =
   /^(?:TPD ?)?\/|^(?:(?:instant|mfr|store) )?(?:coupon|cpn|discount|savings?|rebate|price adj(?:ustment)?)\b/i;
+const FEE_WORDS = /\b(?:REDEMP|DEPOSIT|CRV)\b|\bFEE\//i;
 const REFERENCE = /[/#] ?(\d{1,10})$/;
 
 /** The product number that ends a coupon's name, as in `TPD/1234567`. */
@@ -29,8 +30,9 @@ export function isCouponLine(
   if (isReturn) {
     return COUPON_NAME.test(name);
   }
-  // A flagged negative line with a product's name is a void or an exchange.
-  return lineTotal < 0 && (!hasTaxFlag || COUPON_NAME.test(name));
+  // A sale can also hold a voided or exchanged product, with its fee.
+  const isReversal = hasTaxFlag || FEE_WORDS.test(name);
+  return lineTotal < 0 && (COUPON_NAME.test(name) || !isReversal);
 }
 
 /** A line whose `itemNumber` is still the printed one: for a coupon, its own. */

@@ -134,6 +134,7 @@ describe('a line below product 1353948', () => {
     ['4469 CA REDEMP VAL N EE/1353948 2.00', 'fee'],
     ['4469 CA OIL FEE/1353948 0.60', 'fee'],
     ['4469 DEPOSIT/135 2.00', 'fee'],
+    ['4469 DEPOSIT/135 2.00-', 'fee'],
     ['4469 CA REDEMP VA 2.00', 'fee'],
     ['4469 BATTERY/135 2.00 Y', 'product'],
     ['4469 BATTERY/48 2.00', 'product'],

@@ -102,6 +102,26 @@ test('the barcode decides where a footer disagrees with it', () => {
   });
 });
 
+test('an items-sold count on its own row is not an unparsed item', () => {
+  const receipt = parseRows(
+    '123456 TOWELS 14.99',
+    'TOTAL NUMBER OF ITEMS SOLD =',
+    '3',
+    'TOTAL 14.99',
+  );
+
+  expect(receipt).toMatchObject({ itemsSoldCount: 3, warnings: [] });
+});
+
+test.each(['1/2', 'Page 1 of 2', '1 of 2 1/5/27, 9:14 PM'])(
+  'the browser line "%s" inside the table is ignored',
+  row => {
+    expect(parseRows(...ITEM_AND_TOTAL.toSpliced(1, 0, row)).warnings).toEqual(
+      [],
+    );
+  },
+);
+
 describe('totals', () => {
   test.each([
     ['the subtotal is missing', ['Tax: 1.20', 'Total: 16.19']],
@@ -225,6 +245,7 @@ describe.each(SAMPLE_NAMES)('%s is unchanged by', name => {
     ['a byte-order mark', text => `\ufeff${text}`],
     ['blank lines', text => text.replaceAll('\n', '\n \n\n')],
     ['a title', text => `My 2026 receipts, part #2\nSaved 01/05/2027\n${text}`],
+    ['a title with an amount', text => `Club run Dec 2026 - $104.07\n${text}`],
     ['tabs', text => text.replaceAll(' ', '\t')],
     ['no-break spaces', text => text.replace(/[ \t]/g, '\u00a0\u202f')],
     ['typographic minus signs', text => text.replaceAll('-', '\u2212')],

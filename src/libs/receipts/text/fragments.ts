@@ -8,6 +8,16 @@ function joinRows(rows: Row[]): Row {
   return classifyRow(rows.map(row => row.text).join(' '));
 }
 
+/** On a row of its own, the items-sold count would be taken for an item number. */
+function joinItemsSoldCount(rows: Row[]): Row[] {
+  return rows.map((row, index) => {
+    const previous = rows[index - 1];
+    return previous?.type === 'itemsSoldLabel' && /^-?\d+$/.test(row.text)
+      ? joinRows([previous, row])
+      : row;
+  });
+}
+
 /** Joins an item's number with the rows of its wrapped name, if an amount follows them. */
 function joinWrappedNames(rows: Row[]): Row[] {
   const joined: Row[] = [];
@@ -99,7 +109,6 @@ function joinDetachedAmounts(rows: Row[]): Row[] {
 
 /** Restores item and total rows whose cells are spread over several rows. */
 export function joinFragments(rows: Row[]): Row[] {
-  return joinDetachedAmounts(
-    joinWrappedNames(rows.filter(row => row.type !== 'decoration')),
-  );
+  const contentRows = rows.filter(row => row.type !== 'decoration');
+  return joinDetachedAmounts(joinWrappedNames(joinItemsSoldCount(contentRows)));
 }

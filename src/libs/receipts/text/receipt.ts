@@ -8,6 +8,20 @@ import { isTotalRow, type Row } from './rows';
 import { buildSourceText } from './sourceText';
 import { resolveTotals } from './totals';
 
+/** Drops a title above the header, which may look like an item: `Dec 2026 $104.07`. */
+function dropTitleRows(rows: Row[]): Row[] {
+  const headerIndex = rows.findIndex(
+    row =>
+      row.type === 'identity' ||
+      row.type === 'member' ||
+      (row.type === 'item' && row.cells.isTableRow),
+  );
+  const rowsFromHeader = rows.slice(Math.max(headerIndex, 0));
+  const hasHeaderAboveItems =
+    rowsFromHeader.findIndex(row => row.type === 'item') > 0;
+  return hasHeaderAboveItems ? rowsFromHeader : rows;
+}
+
 /** The item table runs from the first row with an amount to the total below it. */
 function splitAtTable(rows: Row[]) {
   const startIndex = rows.findIndex(row =>
@@ -46,7 +60,7 @@ export function buildReceipt(
   rows: Row[],
   source: 'pdf' | 'text',
 ): ReceiptParseResult<ParsedReceipt> {
-  const { tableRows, trailingRows } = splitAtTable(rows);
+  const { tableRows, trailingRows } = splitAtTable(dropTitleRows(rows));
   const identity = resolveIdentity(
     rows.flatMap(row => (row.type === 'identity' ? [row.cells] : [])),
   );

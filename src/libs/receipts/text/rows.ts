@@ -15,7 +15,12 @@ import { parseQuantityRow, type PrintedQuantity } from './quantities';
 import { findTotalField, parseTotalRow, type TotalCells } from './totals';
 
 /** A part of an item or total row that was wrapped or lost a cell. */
-type FragmentType = 'itemLabel' | 'totalLabel' | 'amount' | 'textWithAmount';
+type FragmentType =
+  | 'itemLabel'
+  | 'totalLabel'
+  | 'itemsSoldLabel'
+  | 'amount'
+  | 'textWithAmount';
 
 type RowContent =
   | { type: 'item'; cells: ItemCells }
@@ -27,13 +32,17 @@ type RowContent =
 
 export type Row = RowContent & { text: string };
 
+const ITEMS_SOLD_LABEL = /^(?:total number of )?items sold[ =:]*$/i;
 const ITEMS_SOLD = /^(?:total number of )?items sold[ =:]*(-?)(\d{1,5})(-?)$/i;
 /** The page title, address, page number and print date that a browser adds. */
 const BROWSER_ROW =
-  /orders (?:&|and) purchases|https?:\/\/|^(?:page )?\d{1,2}(?:\/| of )\d{1,2}$|^[\d/.-]{6,10}, \d{1,2}:\d\d(?: [ap]\.?m\.?)?$/i;
+  /orders (?:&|and) purchases|https?:\/\/|^\d{1,2}\/\d{1,2}$|^(?:page )?\d{1,2} of \d{1,2}\b|^[\d/.-]{6,10}, \d{1,2}:\d\d(?: [ap]\.?m\.?)?$/i;
 const BANNER = /^[*=_-]{4,}|bottom of basket|\bbob count\b|^self.checkout$/i;
 
 function classifyFragment(text: string): RowContent {
+  if (ITEMS_SOLD_LABEL.test(text)) {
+    return { type: 'itemsSoldLabel' };
+  }
   if (findTotalField(text)) {
     return { type: 'totalLabel' };
   }
