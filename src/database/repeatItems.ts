@@ -18,14 +18,14 @@ function selectRanked(sql: SqlExecutor, condition: string, params: SqlValue[]) {
     `SELECT json_object('itemNumber', item_number,
        'name', coalesce(${createOfferNameQuery('ranked.item_number')}, name),
        'category', category, 'purchaseCount', purchase_count,
-       'lastPurchaseDate', last_purchase_date,
+       'lastPurchaseDate', last_purchase_date, 'lastPaid', last_paid,
        'recentDates', json((
          SELECT json_group_array(purchase_date ORDER BY purchase_date DESC) FROM (
            SELECT DISTINCT purchase_date FROM line_items
            WHERE item_number = ranked.item_number AND kind = 'product' AND line_total >= 0
            ORDER BY purchase_date DESC LIMIT ${CADENCE_DATE_COUNT})))) AS json
      FROM (
-       SELECT item_number, name, category, purchase_count, last_purchase_date
+       SELECT item_number, name, category, purchase_count, last_purchase_date, last_paid
        FROM items WHERE ${IS_REPEAT_ITEM} AND ${condition} ${RANK_ORDER} LIMIT ?
      ) AS ranked ${RANK_ORDER}`,
     params,

@@ -100,6 +100,8 @@ export interface RepeatBuy {
   category: Category;
   purchaseCount: number;
   lastPurchaseDate: LocalDate;
+  /** Per unit or package at the register, after coupons. */
+  lastPaid: Cents;
   /** Null when every purchase was on one day. */
   cadence: Cadence | null;
   offer: Offer | null;

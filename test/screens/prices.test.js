@@ -159,6 +159,16 @@ describe('Repeat buys', () => {
     expect(await screen.findByText('No repeat buys yet')).toBeVisible();
   });
 
+  test('a card without an offer shows the last price paid', async () => {
+    await renderSection(
+      'Repeat buys',
+      await createSeededApp(buildSevenPurchases()),
+    );
+
+    expect(await screen.findByText('last paid')).toBeVisible();
+    expect(screen.getByText('$14.99')).toBeVisible();
+  });
+
   test('a card shows the count, the interval and that it is due and on offer', async () => {
     await renderSection(
       'Repeat buys',

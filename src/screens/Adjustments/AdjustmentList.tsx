@@ -81,9 +81,9 @@ export function AdjustmentList({ details, status }: Props) {
                 : 'None right now'}
             </Text>
           </Column>
+          <Footnote>{ADJUSTMENT_DISCLAIMER}</Footnote>
         </Column>
       }
-      ListFooterComponent={<Footnote>{ADJUSTMENT_DISCLAIMER}</Footnote>}
     />
   );
 }

@@ -32,6 +32,20 @@ function listDetails(repeatBuy: RepeatBuy, today: LocalDate): string[] {
   ]);
 }
 
+function Price({ offer, lastPaid }: RepeatBuy) {
+  const today = useToday();
+  return offer ? (
+    <DealText offer={offer} caption={formatOfferEnd(offer, today)} />
+  ) : (
+    <>
+      <Text isNumeric variant="bodyStrong">
+        {formatMoney(lastPaid)}
+      </Text>
+      <Text variant="caption">last paid</Text>
+    </>
+  );
+}
+
 function DueStatus({ cadence, isDueAndOnOffer }: RepeatBuy) {
   const today = useToday();
   if (isDueAndOnOffer) {
@@ -74,7 +88,7 @@ export function RepeatBuyCard({
 }: Props) {
   const navigation = useAppNavigation();
   const today = useToday();
-  const { itemNumber, name, category, offer, isDueAndOnOffer } = repeatBuy;
+  const { itemNumber, name, category, isDueAndOnOffer } = repeatBuy;
   const isExpanded = historyLimit > 0;
   return (
     <Card color={isDueAndOnOffer ? 'accentWash' : 'card'} style={styles.card}>
@@ -82,11 +96,7 @@ export function RepeatBuyCard({
         category={category}
         title={name}
         details={listDetails(repeatBuy, today)}
-        trailing={
-          offer && (
-            <DealText offer={offer} caption={formatOfferEnd(offer, today)} />
-          )
-        }
+        trailing={<Price {...repeatBuy} />}
         onPress={() => navigation.navigate('ItemDetail', { itemNumber })}
       />
       <Row wrap style={styles.footer}>
