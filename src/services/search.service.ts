@@ -41,8 +41,6 @@ interface Dependencies {
 
 const MAX_RECENT_SEARCH_COUNT = 8;
 
-export type SearchService = ReturnType<typeof createSearchService>;
-
 export function createSearchService({
   calendar,
   database,
