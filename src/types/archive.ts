@@ -47,6 +47,8 @@ export interface Facts {
 export interface ArchiveRecord extends Omit<NewReceipt, 'sourceText'>, Facts {
   id: string;
   key: string;
+  /** Of the whole receipt, also where `lines` holds only some items. */
+  hasHiddenQuantities: boolean;
 }
 
 /** Everything that the archive keeps of one receipt, without its local id. */

@@ -1,6 +1,5 @@
 import type { FactBatch, NewRecord } from '../../libs/archive/appendPlan';
 import { getReceiptFigures } from '../../libs/receipts/figures';
-import { hasHiddenQuantities } from '../../libs/receipts/quantities';
 import type { SqlExecutor } from '../../types/sql';
 import { insertRows } from './bulkInsert';
 
@@ -59,7 +58,7 @@ export async function insertRecords(
     coupon_total: row => row.couponTotal,
     gallons: row => row.gallons,
     is_price_adjustment: row => row.isPriceAdjustment,
-    has_hidden_quantities: hasHiddenQuantities,
+    has_hidden_quantities: row => row.hasHiddenQuantities,
     has_subtotal_mismatch: row =>
       row.warnings.some(warning => warning.type === 'subtotalMismatch'),
     imported_at: row => row.importedAt,

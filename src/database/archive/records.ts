@@ -26,7 +26,7 @@ export const RECEIPT_FIELDS = `'key', key, 'source', source,
   'importedAt', imported_at`;
 
 /** `itemCondition` limits the lines and item facts. */
-function createRecordFields(itemCondition = 'true'): string {
+function createEntryFields(itemCondition = 'true'): string {
   return `${RECEIPT_FIELDS},
     'lines', json((
       SELECT json_group_array(json_object(${LINE_FIELDS}) ORDER BY position)
@@ -39,6 +39,11 @@ function createRecordFields(itemCondition = 'true'): string {
         'department', department, 'unitPrice', unit_price, 'rate', ${RATE_JSON},
         'isReturn', json(iif(is_return, 'true', 'false'))) ORDER BY position)
       FROM item_facts WHERE receipt_id = receipts.id AND ${itemCondition}))`;
+}
+
+function createRecordFields(itemCondition?: string): string {
+  return `'id', id, ${createEntryFields(itemCondition)},
+    'hasHiddenQuantities', json(iif(has_hidden_quantities, 'true', 'false'))`;
 }
 
 /** Runs a query whose only column is named `json`. */
@@ -59,7 +64,7 @@ export function selectDuplicateCandidates(
   const pairs = receipts.map(receipt => [receipt.purchaseDate, receipt.total]);
   return selectJson(
     sql,
-    `SELECT json_object('id', id, ${createRecordFields()}) AS json FROM receipts
+    `SELECT json_object(${createRecordFields()}) AS json FROM receipts
      WHERE id IN (
        SELECT receipts.id FROM json_each(?) AS pair CROSS JOIN receipts
        ON purchase_date = pair.value ->> 0 AND total = pair.value ->> 1)
@@ -78,7 +83,7 @@ export function selectRecordsOfItems(
   return selectJson(
     sql,
     `WITH requested AS (SELECT value FROM json_each(?))
-     SELECT json_object('id', id, ${fields}) AS json FROM receipts
+     SELECT json_object(${fields}) AS json FROM receipts
      WHERE id IN (SELECT receipt_id FROM line_items WHERE item_number IN requested)`,
     [JSON.stringify(itemNumbers)],
   );
@@ -92,7 +97,7 @@ export function selectEntries(
 ): Promise<ArchiveEntry[]> {
   return selectJson(
     sql,
-    `SELECT json_object(${createRecordFields()},
+    `SELECT json_object(${createEntryFields()},
        'sourceText', (SELECT text FROM receipt_texts WHERE receipt_id = receipts.id)) AS json
      FROM receipts WHERE key > ? ORDER BY key LIMIT ?`,
     [previous?.key ?? '', limit],

@@ -7,7 +7,12 @@ import type {
 } from '../../types/archive';
 import type { ParsedReceipt } from '../../types/receipt';
 import { createCollisionKey } from '../receipts/key';
-import { findNewItemFacts, findNewReceiptFacts } from './facts';
+import { hasHiddenQuantities } from '../receipts/quantities';
+import {
+  findNewItemFacts,
+  findNewReceiptFacts,
+  type ReceiptWithFacts,
+} from './facts';
 import { createReceiptIndex } from './receiptIndex';
 
 export type NewRecord = ArchiveEntry & ArchiveRecord;
@@ -24,8 +29,22 @@ export interface AppendPlan {
   factBatches: FactBatch[];
 }
 
+function prepareReceipt<Input extends ParsedReceipt>(
+  receipt: Input,
+): Input & ReceiptWithFacts {
+  return {
+    receiptFacts: [],
+    itemFacts: [],
+    ...receipt,
+    hasHiddenQuantities: hasHiddenQuantities(receipt),
+  };
+}
+
 /** Adds to `record` what `duplicate` knows beyond it, and returns the additions. */
-function mergeFacts(record: ArchiveRecord, duplicate: ArchiveEntry): FactBatch {
+function mergeFacts(
+  record: ArchiveRecord,
+  duplicate: ReceiptWithFacts,
+): FactBatch {
   const receiptFacts = findNewReceiptFacts(record, duplicate);
   // Applied first: a hasHiddenQuantities fact withdraws the record's own prices.
   record.receiptFacts = [...record.receiptFacts, ...receiptFacts];
@@ -49,7 +68,7 @@ export function planAppend(
   const newRecords: NewRecord[] = [];
   const factBatches: FactBatch[] = [];
 
-  const results = entries.map((entry): AppendResult => {
+  const results = entries.map(prepareReceipt).map((entry): AppendResult => {
     const stored = index.findDuplicate(entry);
     if (stored) {
       factBatches.push(mergeFacts(stored, entry));
@@ -78,8 +97,7 @@ export function countAdded(results: AppendResult[]): number {
   return results.filter(result => result.status === 'added').length;
 }
 
-type CheckedReceipt = Omit<ParsedReceipt, 'sourceText'> &
-  Facts & { check: DuplicateCheck };
+type CheckedReceipt = ReceiptWithFacts & { check: DuplicateCheck };
 
 /** Predicts the results of `planAppend`, also for receipts that lack a date or warehouse. */
 export function checkDuplicates(
@@ -92,8 +110,7 @@ export function checkDuplicates(
       check: { status: 'stored', receiptId: record.id },
     })),
   );
-  return receipts.map((parsed, index) => {
-    const receipt = { receiptFacts: [], itemFacts: [], ...parsed };
+  return receipts.map(prepareReceipt).map((receipt, index) => {
     const original = receiptIndex.findDuplicate(receipt);
     if (!original) {
       receiptIndex.addEntry({

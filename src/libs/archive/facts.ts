@@ -12,7 +12,9 @@ import {
   hasStatedQuantities,
 } from '../receipts/quantities';
 
-type ReceiptWithFacts = Omit<ParsedReceipt, 'sourceText'> & Facts;
+export type ReceiptWithFacts = Omit<ParsedReceipt, 'sourceText'> &
+  Facts &
+  Pick<ArchiveRecord, 'hasHiddenQuantities'>;
 
 const OPTIONAL_FIELDS = [
   'purchaseTime',
@@ -34,7 +36,7 @@ export function resolveField(
 
 export function hasUncertainQuantities(receipt: ReceiptWithFacts): boolean {
   return (
-    hasHiddenQuantities(receipt) ||
+    receipt.hasHiddenQuantities ||
     receipt.receiptFacts.some(fact => fact.field === 'hasHiddenQuantities')
   );
 }

@@ -1,11 +1,7 @@
-import type { Facts } from '../../types/archive';
-import type { ParsedReceipt } from '../../types/receipt';
 import { isSameReceipt, type ReceiptIdentity } from '../receipts/key';
-import { resolveField } from './facts';
+import { resolveField, type ReceiptWithFacts } from './facts';
 
-type Indexable = Omit<ParsedReceipt, 'sourceText'> & Facts;
-
-function resolveIdentity(receipt: Indexable): ReceiptIdentity {
+function resolveIdentity(receipt: ReceiptWithFacts): ReceiptIdentity {
   return {
     ...receipt,
     purchaseTime: resolveField(receipt, 'purchaseTime'),
@@ -14,10 +10,12 @@ function resolveIdentity(receipt: Indexable): ReceiptIdentity {
 }
 
 /** Finds duplicates among receipts in memory. Only receipts of one date and total are compared. */
-export function createReceiptIndex<Entry extends Indexable>(entries: Entry[]) {
+export function createReceiptIndex<Entry extends ReceiptWithFacts>(
+  entries: Entry[],
+) {
   const buckets = new Map<string, Entry[]>();
 
-  function getBucket({ purchaseDate, total }: Indexable): Entry[] {
+  function getBucket({ purchaseDate, total }: ReceiptWithFacts): Entry[] {
     const bucketKey = `${purchaseDate}|${total}`;
     const bucket = buckets.get(bucketKey) ?? [];
     buckets.set(bucketKey, bucket);
@@ -29,7 +27,7 @@ export function createReceiptIndex<Entry extends Indexable>(entries: Entry[]) {
   }
 
   /** Prefers an entry with a transaction number, the stronger evidence. */
-  function findDuplicate(receipt: Indexable): Entry | undefined {
+  function findDuplicate(receipt: ReceiptWithFacts): Entry | undefined {
     const matches = getBucket(receipt).filter(entry =>
       isSameReceipt(resolveIdentity(entry), resolveIdentity(receipt)),
     );

@@ -47,6 +47,18 @@ test('an earlier shelf price resolves a hidden quantity', async () => {
   expect((await deriveItem(hiddenPair, earlier)).last_paid).toBe(1499);
 });
 
+test("a duplicate of one receipt leaves another receipt's quantities certain", async () => {
+  const earlier = buildReceipt({ purchaseDate: '2026-01-05' });
+  const later = buildReceipt({
+    itemsSoldCount: 2,
+    lines: [buildLine({ unitPrice: 2998 }), buildLine({ itemNumber: '9000' })],
+  });
+
+  const item = await deriveItem(earlier, later, { ...earlier, barcode: '21' });
+
+  expect(item.last_paid).toBe(2998);
+});
+
 test('a fully returned item keeps its purchase and stays matchable', async () => {
   expect(await deriveItem(buildReceipt(), buildReturn(1499))).toMatchObject({
     purchase_count: 1,
