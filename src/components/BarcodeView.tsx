@@ -5,11 +5,11 @@ import { useTheme } from '../hooks/useTheme';
 import { encodeBarcode } from '../libs/barcodes/encoding';
 import { layOutBars } from '../libs/barcodes/layout';
 import { radius, spacing } from '../libs/theme/layout';
-import type { Barcode } from '../types/barcode';
+import type { DisplayedBarcode } from '../types/barcode';
 import { Text } from './Text';
 
 interface Props {
-  barcode: Barcode;
+  barcode: DisplayedBarcode;
   barHeight?: number;
 }
 
@@ -17,6 +17,7 @@ interface Props {
 export function BarcodeView({ barcode, barHeight = 150 }: Props) {
   const { colors } = useTheme();
   const [viewWidth, setViewWidth] = useState(0);
+  const caption = barcode.caption ?? barcode.value;
   const modules = encodeBarcode(barcode) ?? '';
   const path = layOutBars(modules, viewWidth, PixelRatio.get())
     .map(({ x, width }) => `M${x} 0h${width}v${barHeight}H${x}z`)
@@ -26,7 +27,7 @@ export function BarcodeView({ barcode, barHeight = 150 }: Props) {
     <View
       accessible
       role="img"
-      aria-label={`Barcode ${barcode.value}`}
+      aria-label={`Barcode ${caption}`}
       onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
       style={[styles.panel, { backgroundColor: colors.white }]}
     >
@@ -40,7 +41,7 @@ export function BarcodeView({ barcode, barHeight = 150 }: Props) {
         align="center"
         style={styles.value}
       >
-        {barcode.value}
+        {caption}
       </Text>
     </View>
   );

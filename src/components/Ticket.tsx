@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { radius, spacing } from '../libs/theme/layout';
-import type { Barcode } from '../types/barcode';
+import type { DisplayedBarcode } from '../types/barcode';
 import { BarcodeView } from './BarcodeView';
 import { DashedDivider } from './Divider';
 import { Column, Row } from './Stack';
@@ -16,7 +16,7 @@ interface Props {
   /** The large accent line, such as an item number. */
   headline: string;
   /** Null omits the perforation and the section below it. */
-  barcode: Barcode | null;
+  barcode: DisplayedBarcode | null;
   /** Details below the headline. */
   children?: ReactNode;
 }

@@ -17,3 +17,8 @@ export const barcodeSchema = z.object({
   value: z.string().min(1),
 });
 export type Barcode = z.infer<typeof barcodeSchema>;
+
+export interface DisplayedBarcode extends Barcode {
+  /** Shown below the bars in place of `value`. */
+  caption?: string;
+}

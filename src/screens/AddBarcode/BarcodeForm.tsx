@@ -67,6 +67,7 @@ export function BarcodeForm({
       defaultValues: { symbology: 'automatic' as const, value: '' },
     });
   const form = watch();
+  const hasInput = form.value !== '';
   const preview = barcodeFormSchema.safeParse(form).data;
   const submitForm = handleSubmit(barcode => onSave(barcode));
 
@@ -114,7 +115,7 @@ export function BarcodeForm({
             <BarcodeView barcode={preview} barHeight={72} />
           </Card>
         )}
-        {cameraFailure !== 'unavailable' && (
+        {cameraFailure !== 'unavailable' && !hasInput && (
           <Button
             variant="link"
             icon="scan-outline"
@@ -123,7 +124,7 @@ export function BarcodeForm({
           />
         )}
       </ScrollContent>
-      <DiscardGuard hasUnsavedInput={form.value !== '' && !isSaving} />
+      <DiscardGuard hasUnsavedInput={hasInput && !isSaving} />
     </Screen>
   );
 }

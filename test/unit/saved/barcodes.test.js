@@ -83,6 +83,7 @@ test("a receipt's 23 digits become ITF with one leading zero", () => {
   expect(createReceiptBarcode('21090100503032612281745')).toEqual({
     symbology: 'itf',
     value: '021090100503032612281745',
+    caption: '21090100503032612281745',
   });
 });
 
