@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import { z } from 'zod';
 import {
   deleteSyncSession,
   replaceSyncSession,
@@ -25,6 +26,14 @@ interface Dependencies {
   signIn: SignIn;
 }
 
+/**
+ * The iOS Keychain outlives an uninstall. With one fixed key, the next sign-in
+ * overwrites whatever an earlier installation left there.
+ */
+const SECRET_KEY = 'retailerTokens';
+
+const secretSchema = z.object({ tokenRef: z.string(), tokens: tokensSchema });
+
 export type AccountService = ReturnType<typeof createAccountService>;
 
 /** Owns the tokens. Screens reach it through the sync service. */
@@ -39,36 +48,33 @@ export function createAccountService({
   const tokenClient = createTokenClient({ buildSettings, connectivity });
   const writeLock = new Mutex();
 
-  /** An undecryptable or malformed secret counts as missing. */
+  /** A secret that is undecryptable, malformed or another session's counts as missing. */
   async function readTokens(tokenRef: string): Promise<Tokens | null> {
     try {
-      const secret = await secureStore.getSecret(tokenRef);
-      return secret === null ? null : tokensSchema.parse(JSON.parse(secret));
+      const json = await secureStore.getSecret(SECRET_KEY);
+      const secret =
+        json === null ? null : secretSchema.parse(JSON.parse(json));
+      return secret?.tokenRef === tokenRef ? secret.tokens : null;
     } catch {
       return null;
     }
   }
 
   function writeTokens(tokenRef: string, tokens: Tokens): Promise<void> {
-    return secureStore.setSecret(tokenRef, JSON.stringify(tokens));
+    return secureStore.setSecret(
+      SECRET_KEY,
+      JSON.stringify({ tokenRef, tokens }),
+    );
   }
 
   async function hasTokens(tokenRef: string): Promise<boolean> {
     return (await readTokens(tokenRef)) !== null;
   }
 
-  async function deleteTokens(): Promise<void> {
-    const session = await selectSyncSession(database);
-    if (session) {
-      await secureStore.deleteSecret(session.tokenRef);
-    }
-  }
-
   /** The row is written first, so that a crash leaves no secret without a `tokenRef`. */
   function createSession(tokens: Tokens): Promise<void> {
     return writeLock.runExclusive(async () => {
       const tokenRef = ids.createUuid();
-      await deleteTokens();
       await replaceSyncSession(database, tokenRef);
       await writeTokens(tokenRef, tokens);
     });
@@ -96,7 +102,7 @@ export function createAccountService({
 
   function deleteSession(): Promise<void> {
     return writeLock.runExclusive(async () => {
-      await deleteTokens();
+      await secureStore.deleteSecret(SECRET_KEY);
       await deleteSyncSession(database);
     });
   }

@@ -50,7 +50,7 @@ export interface SyncRun extends SyncProgress {
 
 /** Exists while an account is connected. */
 export interface SyncSession extends SyncRun {
-  /** The secure store key of the tokens. */
+  /** Identifies this session's tokens in the secure store. */
   tokenRef: string;
   /** When a run last reached `done`. */
   lastSyncAt: Timestamp | null;
