@@ -8,6 +8,7 @@ import type { LocalDate } from '../types/primitives';
 import { Badge } from './Badge';
 import { DealText } from './DealText';
 import { ProductRow } from './ProductRow';
+import { SaveButton } from './SaveButton';
 
 /** "Bought 9 times · last Dec 28" */
 function formatReason(match: Match, today: LocalDate): string {
@@ -20,7 +21,12 @@ function formatReason(match: Match, today: LocalDate): string {
       );
 }
 
-export function MatchRow({ match }: { match: Match }) {
+interface Props {
+  match: Match;
+  canSave?: boolean;
+}
+
+export function MatchRow({ match, canSave = false }: Props) {
   const navigation = useAppNavigation();
   const today = useToday();
   const { offer, itemNumber, isReturned } = match;
@@ -41,6 +47,9 @@ export function MatchRow({ match }: { match: Match }) {
       }
       trailing={
         <DealText offer={offer} caption={formatOfferEnd(offer, today)} />
+      }
+      accessory={
+        canSave && <SaveButton itemNumber={itemNumber} name={offer.name} />
       }
       onPress={() => navigation.navigate('ItemDetail', { itemNumber })}
     />

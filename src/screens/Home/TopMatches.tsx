@@ -7,7 +7,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCatalogStatus } from '../../hooks/useCatalog';
 import { useMatches } from '../../hooks/useMatches';
 import { useNow } from '../../hooks/useNow';
-import { formatAge } from '../../libs/dateFormat';
+import { describeNoMatches } from '../../libs/offers/noMatchesText';
 import { formatCount } from '../../libs/text';
 
 const TOP_MATCH_COUNT = 3;
@@ -19,21 +19,11 @@ function NoMatchesBanner() {
   if (!status) {
     return null;
   }
-  const offers = formatCount(status.validOfferCount, 'current offer');
   return (
     <Banner
       tone="neutral"
       icon="pricetags-outline"
-      title={
-        status.fetchedAt === null
-          ? "Offers haven't loaded yet"
-          : 'No matches right now'
-      }
-      message={
-        status.fetchedAt === null
-          ? 'Your purchases are matched as soon as they do.'
-          : `Checked ${offers}, updated ${formatAge(status.fetchedAt, now)}.`
-      }
+      {...describeNoMatches(status, now)}
       onPress={() => navigation.navigate('Tabs', { screen: 'Offers' })}
     />
   );

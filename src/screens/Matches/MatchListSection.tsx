@@ -14,8 +14,8 @@ import { Column } from '../../components/Stack';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useMatches } from '../../hooks/useMatches';
 import { useNow } from '../../hooks/useNow';
-import { formatAge } from '../../libs/dateFormat';
 import { AVAILABILITY_DISCLAIMER } from '../../libs/disclaimers';
+import { describeNoMatches } from '../../libs/offers/noMatchesText';
 import { formatCount } from '../../libs/text';
 import { spacing } from '../../libs/theme/layout';
 import type { LoadedCatalogStatus } from '../../types/catalog';
@@ -43,21 +43,10 @@ function NoPurchases() {
 
 function NoMatches({ status }: StatusProps) {
   const navigation = useAppNavigation();
-  const age = formatAge(status.fetchedAt, useNow());
-  const offers = formatCount(status.validOfferCount, 'current offer');
-  return status.validOfferCount === 0 ? (
-    <EmptyState
-      icon="time-outline"
-      title="No current offers to check"
-      message={`The catalog was updated ${age}, and none of its offers is running today.`}
-    >
-      <CatalogBanner status={status} />
-    </EmptyState>
-  ) : (
+  return (
     <EmptyState
       icon="checkmark-circle-outline"
-      title="No matches right now"
-      message={`Your purchases were checked against ${offers}, updated ${age}.`}
+      {...describeNoMatches(status, useNow())}
     >
       <CatalogBanner status={status} />
       <Button
@@ -75,7 +64,7 @@ function MatchRows({ matches, lockedCount, status }: MatchList & StatusProps) {
     <List
       data={matches}
       keyExtractor={match => match.offer.id}
-      renderItem={({ item }) => <MatchRow match={item} />}
+      renderItem={({ item }) => <MatchRow canSave match={item} />}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
         <Column gap="md" style={styles.section}>
