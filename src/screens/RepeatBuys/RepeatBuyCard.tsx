@@ -12,6 +12,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { PAGE_SIZE } from '../../hooks/useRowLimit';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../libs/dateFormat';
+import { formatMoney } from '../../libs/money';
 import { formatOfferEnd, listRestrictions } from '../../libs/offers/offerText';
 import { formatInterval } from '../../libs/prices/priceText';
 import { formatCount, joinDetails } from '../../libs/text';
