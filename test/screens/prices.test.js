@@ -104,7 +104,7 @@ describe('the counter ticket', () => {
   test('shows the barcode of the receipt at maximum brightness', async () => {
     const { device } = await renderTicket({ barcode: BARCODE });
 
-    expect(screen.getByLabelText(`Barcode 0${BARCODE}`)).toBeVisible();
+    expect(screen.getByLabelText(`Barcode ${BARCODE}`)).toBeVisible();
     expect(device.brightness.store.getState().isMaximized).toBe(true);
   });
 
