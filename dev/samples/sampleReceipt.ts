@@ -1,5 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { formatMoney } from '../../src/libs/money';
+import { formatReceiptBarcode } from '../../src/libs/receipts/formatReceiptBarcode';
 import type { Cents, LocalDate, LocalTime } from '../../src/types/primitives';
 import type { ParsedLine } from '../../src/types/receipt';
 
@@ -52,13 +53,13 @@ export function formatPrintedAmount(amount: Cents): string {
 }
 
 export function formatBarcode(receipt: SampleReceipt): string {
-  return [
-    '21',
-    String(receipt.warehouseId).padStart(4, '0'),
-    String(receipt.register).padStart(3, '0'),
-    String(receipt.transaction).padStart(4, '0'),
-    `${receipt.date.slice(2)}${receipt.time}`.replace(/\D/g, ''),
-  ].join('');
+  return formatReceiptBarcode({
+    warehouseId: String(receipt.warehouseId),
+    registerNumber: receipt.register,
+    transactionNumber: String(receipt.transaction),
+    purchaseDate: receipt.date,
+    purchaseTime: receipt.time,
+  });
 }
 
 /** Date, time, warehouse, register, transaction and operator. */
