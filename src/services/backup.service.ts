@@ -1,5 +1,5 @@
 import { mapValues, noop } from 'es-toolkit';
-import { selectEntries } from '../database/archive/records';
+import { selectEntriesAfter } from '../database/archive/records';
 import { backupSections, backupTopics } from '../database/backupSections';
 import { forEachPage } from '../database/paging';
 import { countAdded } from '../libs/archive/appendPlan';
@@ -119,7 +119,7 @@ export function createBackupService({
 
     const rowsBySection = await exportSections(database);
     await appendText(serializeBackupOpening(clock.getTime(), rowsBySection));
-    await forEachPage(database, selectEntries, (entries, isFirstPage) =>
+    await forEachPage(database, selectEntriesAfter, (entries, isFirstPage) =>
       appendText(serializeBackupReceipts(entries, isFirstPage)),
     );
     await appendText(BACKUP_CLOSING);

@@ -2,7 +2,6 @@ import { selectReceiptsAfter } from '../database/archive/receipts';
 import { forEachPage } from '../database/paging';
 import { serializeCsvHeader, serializeCsvReceipts } from '../libs/backup/csv';
 import type { FileHandle, Files, ShareSheet } from '../types/device/files';
-import type { Receipt } from '../types/receipt';
 import type { Database } from '../types/sql';
 import type { CalendarService } from './calendar.service';
 import { exportFile } from './fileExport';
@@ -22,7 +21,7 @@ export function createCsvExportService({
 }: Dependencies) {
   async function writeCsv(file: FileHandle): Promise<void> {
     await files.appendText(file, serializeCsvHeader());
-    await forEachPage<Receipt>(database, selectReceiptsAfter, receipts =>
+    await forEachPage(database, selectReceiptsAfter, receipts =>
       files.appendText(file, serializeCsvReceipts(receipts)),
     );
   }

@@ -1,7 +1,12 @@
 import type { ReceiptSummary } from '../../types/archive';
 import type { Receipt } from '../../types/receipt';
 import type { SqlExecutor, SqlValue } from '../../types/sql';
-import { LINE_FIELDS, RECEIPT_FIELDS, selectJson } from './records';
+import {
+  createPageFilter,
+  LINE_FIELDS,
+  RECEIPT_FIELDS,
+  selectJson,
+} from './records';
 
 export const NEWEST_FIRST =
   'ORDER BY purchase_date DESC, purchase_time DESC, total DESC, key';
@@ -56,20 +61,13 @@ export function selectAllReceipts(sql: SqlExecutor): Promise<Receipt[]> {
   return selectReceipts(sql, NEWEST_FIRST, []);
 }
 
-/** Up to `limit` receipts, oldest first, starting after `previous`. */
 export function selectReceiptsAfter(
   sql: SqlExecutor,
-  previous: Pick<Receipt, 'purchaseDate' | 'key'> | undefined,
+  previous: Receipt | undefined,
   limit: number,
 ): Promise<Receipt[]> {
-  // The inner query sorts keys only, so that no skipped receipt is assembled.
-  return selectReceipts(
-    sql,
-    `WHERE id IN (SELECT id FROM receipts WHERE (purchase_date, key) > (?, ?)
-                  ORDER BY purchase_date, key LIMIT ?)
-     ORDER BY purchase_date, key`,
-    [previous?.purchaseDate ?? '', previous?.key ?? '', limit],
-  );
+  const { clauses, params } = createPageFilter(previous, limit);
+  return selectReceipts(sql, clauses, params);
 }
 
 export function selectWarehouseReceipts(

@@ -89,17 +89,33 @@ export function selectRecordsOfItems(
   );
 }
 
-/** Up to `limit` entries in key order, starting after `previous`. */
-export function selectEntries(
+type PageCursor = Pick<ArchiveRecord, 'purchaseDate' | 'key'>;
+
+/** Selects up to `limit` receipts, oldest first, starting after `previous`. */
+export function createPageFilter(
+  previous: PageCursor | undefined,
+  limit: number,
+) {
+  return {
+    // The inner query sorts keys only, so that no skipped receipt is assembled.
+    clauses: `WHERE id IN (SELECT id FROM receipts WHERE (purchase_date, key) > (?, ?)
+                           ORDER BY purchase_date, key LIMIT ?)
+              ORDER BY purchase_date, key`,
+    params: [previous?.purchaseDate ?? '', previous?.key ?? '', limit],
+  };
+}
+
+export function selectEntriesAfter(
   sql: SqlExecutor,
   previous: ArchiveEntry | undefined,
   limit: number,
 ): Promise<ArchiveEntry[]> {
+  const { clauses, params } = createPageFilter(previous, limit);
   return selectJson(
     sql,
     `SELECT json_object(${createEntryFields()},
        'sourceText', (SELECT text FROM receipt_texts WHERE receipt_id = receipts.id)) AS json
-     FROM receipts WHERE key > ? ORDER BY key LIMIT ?`,
-    [previous?.key ?? '', limit],
+     FROM receipts ${clauses}`,
+    params,
   );
 }

@@ -1,5 +1,5 @@
-import { groupBy, sumBy } from 'es-toolkit';
-import type { Cents } from '../../types/primitives';
+import { sumBy } from 'es-toolkit';
+import type { Cents, ItemNumber } from '../../types/primitives';
 import type { ParsedLine } from '../../types/receipt';
 
 type PricedLine = Pick<
@@ -102,11 +102,13 @@ function listPaidLinesOfItem<Line extends PricedLine>(
 export function listPaidLines<Line extends PricedLine>(
   lines: readonly Line[],
 ): PaidLine<Line>[] {
-  const linesByItem = groupBy(
-    lines.filter(line => line.kind !== 'fee'),
-    line => line.itemNumber,
-  );
-  return Object.values(linesByItem).flatMap(listPaidLinesOfItem);
+  const linesByItem = new Map<ItemNumber, Line[]>();
+  for (const line of lines.filter(({ kind }) => kind !== 'fee')) {
+    const itemLines = linesByItem.get(line.itemNumber) ?? [];
+    itemLines.push(line);
+    linesByItem.set(line.itemNumber, itemLines);
+  }
+  return [...linesByItem.values()].flatMap(listPaidLinesOfItem);
 }
 
 /** "Paid": the price of one unit or package after coupons. */
