@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { noop, once } from 'es-toolkit';
 import { createProviderConfiguration } from '../retailer/account/providerConfiguration';
 
 /**
@@ -7,6 +7,8 @@ import { createProviderConfiguration } from '../retailer/account/providerConfigu
  */
 export const esmLoaders = {
   loadSqlite: once(async () => {
+    // sqlite-wasm logs a warning for each failed statement before it throws.
+    Object.assign(globalThis, { sqlite3ApiConfig: { warn: noop } });
     const { default: initializeSqlite } = await import(
       '@sqlite.org/sqlite-wasm'
     );

@@ -23,7 +23,7 @@ export const MAX_TRIGGER_COUNT = 24;
 /** After a time zone or clock change, a trigger can fire before its logged time. */
 const CLOCK_TOLERANCE_MS = millisecondsInDay;
 
-export interface PlannerInput {
+interface PlannerInput {
   now: Timestamp;
   plusEndsAt: Timestamp | null;
   hasPermission: boolean;

@@ -2,7 +2,7 @@
 const QUIET_ZONE_MODULE_COUNT = 11;
 const MAX_MODULE_WIDTH = 4;
 
-export interface Bar {
+interface Bar {
   x: number;
   width: number;
 }

@@ -4,7 +4,7 @@ import type { Cents } from '../../types/primitives';
 const MAX_INTERVAL_COUNT = 4;
 const MIN_STEP: Cents = 100;
 
-export interface Axis {
+interface Axis {
   min: Cents;
   max: Cents;
   ticks: Cents[];

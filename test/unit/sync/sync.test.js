@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { generateAccountReceipt } from '../../../dev/generators/accountReceipts';
 import { createFuelReceipt } from '../../../dev/retailer/account/receipts';
 import { parseRetailerReceipt } from '../../../src/libs/receipts/retailerParser';
@@ -8,6 +6,7 @@ import {
   createSignedInApp,
   expectCompleteArchive,
 } from '../../support/account';
+import { readSample } from '../../support/samples';
 import { restartServices } from '../../support/testApp';
 
 function addAccountReceipt({ account }, receipt) {
@@ -172,9 +171,7 @@ describe('a receipt that is already archived', () => {
   test('is stored once and not fetched after a PDF import', async () => {
     const app = await createSignedInApp();
     const { archive, imports } = app.services;
-    const pdf = readFileSync(
-      join(__dirname, '../../fixtures/samples/weekly-shop.pdf'),
-    );
+    const pdf = readSample('weekly-shop.pdf');
     await imports.confirmReview(
       await imports.reviewFiles([app.device.files.addFile('receipt.pdf', pdf)]),
     );
