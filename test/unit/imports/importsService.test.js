@@ -10,7 +10,7 @@ import {
 } from '../../../src/libs/imports/review';
 import { buildReceipt } from '../../support/builders';
 import { createTestApp } from '../../support/testApp';
-import { readSample } from '../parsing/support';
+import { readSample } from '../../support/samples';
 
 const { smallShop } = createSampleReceipts('2027-01-07');
 const SMALL_SHOP_DETAILS = { purchaseDate: smallShop.date, warehouseId: '901' };

@@ -6,7 +6,8 @@ import { createReport } from '../../../dev/inspect/report';
 import { parseCatalog } from '../../../src/libs/offers/parseCatalog';
 import expected from '../../fixtures/samples/expected.json';
 import { createTestDevice } from '../../support/testApp';
-import { readSample, sumNetByItem } from '../parsing/support';
+import { readSample } from '../../support/samples';
+import { sumNetByItem } from '../parsing/support';
 
 const {
   today,

@@ -3,7 +3,8 @@ import { parseReceiptPdf } from '../../../src/libs/receipts/pdfParser';
 import { parseRetailerExport } from '../../../src/libs/receipts/retailerParser';
 import { parseReceiptText } from '../../../src/libs/receipts/textParser';
 import { newReceiptSchema } from '../../../src/types/receipt';
-import { extractPdf, readSample } from './support';
+import { readSample } from '../../support/samples';
+import { extractPdf } from './support';
 
 const OPTIONS = { seed: 1, numRuns: 300 };
 

@@ -1,11 +1,7 @@
 import { PDFDocument } from 'pdf-lib';
 import { parseReceiptPdf } from '../../../src/libs/receipts/pdfParser';
-import {
-  extractPdf,
-  getOnlyReceipt,
-  parsePdfBytes,
-  readSample,
-} from './support';
+import { readSample } from '../../support/samples';
+import { extractPdf, getOnlyReceipt, parsePdfBytes } from './support';
 
 const BROWSER_FONT_HEIGHT = 8;
 

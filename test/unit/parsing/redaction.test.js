@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit';
-import { parseRows, readSample } from './support';
+import { readSample } from '../../support/samples';
+import { parseRows } from './support';
 
 const RECEIPT_ROWS = [
   'SAMPLETOWN #901',

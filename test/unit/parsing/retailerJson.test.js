@@ -2,7 +2,7 @@ import {
   parseRetailerExport,
   parseRetailerReceipt,
 } from '../../../src/libs/receipts/retailerParser';
-import { readSample } from './support';
+import { readSample } from '../../support/samples';
 
 const samples = JSON.parse(readSample('retailer-export.json'));
 const [sale, , , , gas] = samples;

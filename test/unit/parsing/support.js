@@ -1,12 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { createNodePdfText } from '../../../dev/node/pdfText';
 import { parseReceiptPdf } from '../../../src/libs/receipts/pdfParser';
 import { parseReceiptText } from '../../../src/libs/receipts/textParser';
-
-export function readSample(name) {
-  return readFileSync(join(__dirname, '../../fixtures/samples', name));
-}
 
 export function extractPdf(bytes) {
   return createNodePdfText(globalThis.esmLoaders).extractText(

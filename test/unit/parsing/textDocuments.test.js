@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit';
 import { parseReceiptText } from '../../../src/libs/receipts/textParser';
-import { parseRows, readSample } from './support';
+import { readSample } from '../../support/samples';
+import { parseRows } from './support';
 
 const ITEM_AND_TOTAL = ['123456 TOWELS 14.99', 'Total: 14.99'];
 const SAMPLE_NAMES = [

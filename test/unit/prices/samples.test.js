@@ -1,16 +1,11 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { pick, sortBy } from 'es-toolkit';
 import { parseCatalog } from '../../../src/libs/offers/parseCatalog';
 import expected from '../../fixtures/samples/expected.json';
+import { readSample } from '../../support/samples';
 import { createSeededApp, getDetails, importFile } from './support';
 
 const { files, adjustments } = expected.allFilesInThisOrder;
 const JSON_FILE = 'retailer-export.json';
-
-function readSample(name) {
-  return readFileSync(join(__dirname, '../../fixtures/samples', name));
-}
 
 function normalizeRows(rows) {
   return sortBy(
