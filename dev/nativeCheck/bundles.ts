@@ -64,7 +64,8 @@ export async function checkBytecode(): Promise<void> {
     platforms.map(async platform => {
       const { bundlePath } = await buildReleaseBundle(platform);
       await runCommand(hermesCompilerPath, [
-        '-O',
+        // Release builds use -O, which accepts the same syntax and is much slower.
+        '-O0',
         '-w',
         '-emit-binary',
         `-out=${bundlePath}.hbc`,
