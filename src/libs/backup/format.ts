@@ -13,6 +13,7 @@ import { newReceiptSchema } from '../../types/receipt';
 import { createCollisionKey, createReceiptKey } from '../receipts/key';
 import { yieldToEventLoop } from '../scheduling';
 import { normalizeNumber } from '../text';
+import { parseValidRows } from '../validRows';
 
 const FORMAT_NAME = 'haulbook-backup';
 const FORMAT_VERSION = 1;
@@ -55,13 +56,6 @@ export function isBackup(json: unknown): boolean {
   return markerSchema.safeParse(json).success;
 }
 
-function keepValidRows<Row>(rows: unknown[], schema: ZodType<Row>): Row[] {
-  return rows.flatMap(row => {
-    const result = schema.safeParse(row);
-    return result.success ? [result.data] : [];
-  });
-}
-
 /** A damaged row is counted and left out, since the file may be the only copy of the rest. */
 export async function validateBackup(
   json: unknown,
@@ -80,7 +74,7 @@ export async function validateBackup(
   const receipts: ArchiveEntry[] = [];
   let completed = 0;
   for (const rows of chunk(envelope.receipts, RECEIPTS_PER_VALIDATION_CHUNK)) {
-    receipts.push(...keepValidRows(rows, entrySchema));
+    receipts.push(...parseValidRows(rows, entrySchema));
     completed += rows.length;
     onProgress?.({ completed, total });
     await yieldToEventLoop();
@@ -100,7 +94,7 @@ export async function validateBackup(
   };
   for (const { name, rowSchema } of sections) {
     const rows = envelope.sections[name] ?? [];
-    const validRows = keepValidRows(rows, rowSchema);
+    const validRows = parseValidRows(rows, rowSchema);
     backup.rowsBySection[name] = validRows;
     backup.damagedCount += rows.length - validRows.length;
   }

@@ -4,6 +4,7 @@ import type { ListingParseResult } from '../../types/catalog';
 import { channelSchema, type Listing } from '../../types/offer';
 import { localDateSchema } from '../../types/primitives';
 import { normalizeNumber } from '../text';
+import { parseValidRows } from '../validRows';
 import { parseUsDate, US_DATE } from './usDate';
 
 /** Reads a missing, null or blank value as null. */
@@ -84,7 +85,7 @@ export function parseJsonList(body: string): ListingParseResult {
   if (!rows || isWrittenInDollars(rows)) {
     return { status: 'failure', failure: 'malformed' };
   }
-  const listings = rows.flatMap(row => rowSchema.safeParse(row).data ?? []);
+  const listings = parseValidRows(rows, rowSchema);
   const droppedCount = rows.length - listings.length;
   return { status: 'success', listings, droppedCount };
 }

@@ -3,8 +3,9 @@ import type { ParsedLine } from '../../types/receipt';
 import { normalizeNumber } from '../text';
 
 const NUMERIC_COUPON_NAME = /^(?:(?:TPD ?)?\/|#) ?\d+$/i;
-const COUPON_NAME =
-  /^(?:TPD ?)?\/|^(?:(?:instant|mfr|store) )?(?:coupon|cpn|discount|savings?|rebate|price adj(?:ustment)?)\b/i;
+const WORD_COUPON_NAME = /^(?:TPD ?)?\//i;
+const COUPON_LABEL =
+  /^(?:(?:instant|mfr|store) )?(?:coupon|cpn|discount|savings?|rebate|price adj(?:ustment)?)\b/i;
 const FEE_WORDS = /\b(?:REDEMP|DEPOSIT|CRV)\b|\bFEE\//i;
 const REFERENCE = /[/#] ?(\d{1,10})$/;
 
@@ -27,12 +28,14 @@ export function isCouponLine(
   if (NUMERIC_COUPON_NAME.test(name)) {
     return true;
   }
-  if (isReturn) {
-    return COUPON_NAME.test(name);
+  if (WORD_COUPON_NAME.test(name)) {
+    return isReturn || lineTotal < 0 || !hasTaxFlag;
+  }
+  if (COUPON_LABEL.test(name)) {
+    return isReturn || lineTotal < 0;
   }
   // A sale can also hold a voided or exchanged product, with its fee.
-  const isReversal = hasTaxFlag || FEE_WORDS.test(name);
-  return lineTotal < 0 && (COUPON_NAME.test(name) || !isReversal);
+  return !isReturn && lineTotal < 0 && !hasTaxFlag && !FEE_WORDS.test(name);
 }
 
 /** A line whose `itemNumber` is still the printed one: for a coupon, its own. */

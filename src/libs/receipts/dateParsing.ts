@@ -19,18 +19,22 @@ const DAY_FIRST =
   /^(\d{1,2})(?:st|nd|rd|th)?[ -]?([a-z]{3,9})\.?,?[ -]?(\d{4}|\d\d)(?![\d:])/i;
 const TIME =
   /^(\d{1,2}):(\d\d)(?::\d\d(?:\.\d+)?)?(?: ?([ap])\.?m\b\.?)?(?:Z|[+-]\d\d:?\d\d)?/i;
+const PLAUSIBLE_YEAR = /^(?:19|20)?\d\d$/;
 const DATE_TIME_SEPARATOR = /^(?:T|,? (?:at |- )?)/i;
 
 function padNumber(value: number | string): string {
   return String(value).padStart(2, '0');
 }
 
-/** Null unless the parts name a calendar date. A two-digit `year` means 20YY. */
+/** Null unless the parts name a date from 1900 to 2099. A two-digit `year` means 20YY. */
 export function createLocalDate(
   year: string,
   month: number | string,
   day: string,
 ): LocalDate | null {
+  if (!PLAUSIBLE_YEAR.test(year)) {
+    return null;
+  }
   const date = [year.padStart(4, '20'), padNumber(month), padNumber(day)];
   return localDateSchema.safeParse(date.join('-')).data ?? null;
 }

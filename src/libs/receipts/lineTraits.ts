@@ -1,12 +1,13 @@
 import type { ParsedLine } from '../../types/receipt';
 import { resolveCategory } from '../categories';
 
+export const FEE_DEPARTMENT = 0;
 const GIFT_OR_MEMBERSHIP_DEPARTMENTS = [80, 95];
 
 const GIFT_OR_MEMBERSHIP_NAME =
   /\b((SHOP|CASH|GIFT) ?CA?RDS?|GIFT OF (MBR|MEMB\w*)|MEMBERSHIP|MBRSHP|(EXGS|EXEC|EXECUTIVE|GO?LD ?STA?R|BUS|BUSINESS) (REN|RENEW|RENEWAL|MBR|MEMBER|UPG|UPGRADE))\b/i;
 
-const MAX_WEIGHED_NUMBER_LENGTH = 5;
+export const MAX_WEIGHED_NUMBER_LENGTH = 5;
 
 export function isGas({
   name,

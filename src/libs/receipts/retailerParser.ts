@@ -1,10 +1,10 @@
-import type { z } from 'zod';
 import type {
   DocumentParseResult,
   ReceiptParseResult,
 } from '../../types/parsing';
 import type { NewReceipt } from '../../types/receipt';
 import { convertDollarsToCents } from '../money';
+import { parseValidRows } from '../validRows';
 import { parseBarcodeFields } from './barcodeFields';
 import { parseLeadingDateTime } from './dateParsing';
 import { combineResults } from './documentResult';
@@ -22,13 +22,6 @@ import {
 } from './retailer/schema';
 import { buildSourceText } from './retailer/sourceText';
 import { findWarnings } from './warnings';
-
-function parseValidRows<Row>(schema: z.ZodType<Row>, rows: unknown[] | null) {
-  return (rows ?? []).flatMap(row => {
-    const result = schema.safeParse(row);
-    return result.success ? [result.data] : [];
-  });
-}
 
 /** Null if neither the fields nor the barcode state the warehouse and the date. */
 function resolveIdentity(header: RetailerHeader, isGas: boolean) {
@@ -79,8 +72,8 @@ export function parseRetailerReceipt(
     return { status: 'failed', reason: 'notReceipt' };
   }
   const { itemArray, couponArray, ...header } = data;
-  const items = parseValidRows(retailerItemSchema, itemArray);
-  const coupons = parseValidRows(retailerCouponSchema, couponArray);
+  const items = parseValidRows(itemArray ?? [], retailerItemSchema);
+  const coupons = parseValidRows(couponArray ?? [], retailerCouponSchema);
   const isGas = header.documentType
     ? /fuel/i.test(header.documentType)
     : items.some(item => item.itemDepartmentNumber === GAS_DEPARTMENT);

@@ -23,6 +23,8 @@ describe('an item row', () => {
     ['Paper towels (#123456) $14.99', '123456', 'Paper towels', 1499],
     ['Item 123456: Paper towels 14.99 USD', '123456', 'Paper towels', 1499],
     ['1. 123456 Paper towels 14.99', '123456', 'Paper towels', 1499],
+    ['"123456","Towels, paper","14.99"', '123456', 'Towels, paper', 1499],
+    ['12 eggs 123456 14.99', '123456', '12 eggs', 1499],
     ['- 123456 Paper towels 14.99', '123456', 'Paper towels', 1499],
   ])('"%s" is a product', (row, itemNumber, name, lineTotal) => {
     expect(parseSaleLines(row)).toMatchObject([
@@ -58,9 +60,21 @@ describe('a quantity', () => {
     '222222 Coffee 2 x 5.49 = 10.98',
     '222222 Coffee qty 2 10.98',
     '2 x 222222 Coffee 10.98',
+    '2 x Coffee #222222 10.98',
+    '222222\tCoffee\t2\t$5.49\t$10.98',
+    '222222,Coffee,2,5.49,10.98',
   ])('is read from the typed row "%s"', row => {
     expect(parseSaleLines(row)).toMatchObject([
       { itemNumber: '222222', name: 'Coffee', quantity: 2, unitPrice: 549 },
+    ]);
+  });
+
+  test('applies to the item above it if only that total fits', () => {
+    expect(
+      parseSaleLines('222222 COFFEE 10.98', '2 @ 5.49', '30001 BANANAS 1.99'),
+    ).toMatchObject([
+      { quantity: 2, rate: null },
+      { quantity: 1, rate: null },
     ]);
   });
 
@@ -122,6 +136,12 @@ describe('a coupon', () => {
     expect(lines[1].itemNumber).toBe('29001');
   });
 
+  test('is reversed with a product exchanged on a sale', () => {
+    expect(
+      parseSaleLines('29001 BEEF 49.18- N', '390012 /BEEF 7.00')[1],
+    ).toMatchObject({ kind: 'coupon', itemNumber: '29001', lineTotal: 700 });
+  });
+
   test('is not confused with a product exchanged on a sale', () => {
     expect(
       parseSaleLines(...products, '1900500 AIR FRYER 8.99- Y')[2],
@@ -136,6 +156,7 @@ describe('a line below product 1353948', () => {
     ['4469 DEPOSIT/135 2.00', 'fee'],
     ['4469 DEPOSIT/135 2.00-', 'fee'],
     ['4469 CA REDEMP VA 2.00', 'fee'],
+    ['E 446900000000 CA REDEMP VA 2.00', 'fee'],
     ['4469 BATTERY/135 2.00 Y', 'product'],
     ['4469 BATTERY/48 2.00', 'product'],
     ['4469 SHRIMP 11/13 2.00', 'product'],
@@ -185,6 +206,10 @@ describe('cells on separate rows', () => {
     ],
     ['a name wraps', '111111 ORG;RICE 1.00 N;222222 TEA 2.00;333333 SALT 3.00'],
     [
+      'a name is centered on its row',
+      'ORG;E 111111 1.00 N;RICE;222222 TEA 2.00;333333 SALT 3.00',
+    ],
+    [
       'every cell has a row',
       'E;111111;ORG RICE;1.00 N;E;222222;TEA;2.00 N;333333;SALT;3.00 Y',
     ],
@@ -200,6 +225,33 @@ describe('cells on separate rows', () => {
     expect(receipt.lines).toMatchObject([
       { itemNumber: '111111', lineTotal: 100 },
       { itemNumber: '333333', lineTotal: 300 },
+    ]);
+  });
+
+  test('stay unparsed when a column lacks an amount', () => {
+    expect(
+      parseSaleLines(
+        ...'444444 OIL 4.00;111111 RICE;222222 TEA;333333 SALT;1.00;2.00'.split(
+          ';',
+        ),
+      ),
+    ).toMatchObject([{ itemNumber: '444444' }]);
+  });
+
+  test('give a fee whose name is centered on its row', () => {
+    expect(
+      parseSaleLines(
+        '135394 WATER 3.99 N',
+        'CA REDEMP',
+        '4469 VAL N 2.00',
+        'EE/135394',
+      )[1],
+    ).toMatchObject({ kind: 'fee', name: 'CA REDEMP VAL N EE/135394' });
+  });
+
+  test('keep a name that starts with a number', () => {
+    expect(parseSaleLines('111111', '3 BERRY', '5.00 N')).toMatchObject([
+      { itemNumber: '111111', name: '3 BERRY' },
     ]);
   });
 

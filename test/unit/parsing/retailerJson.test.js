@@ -171,3 +171,18 @@ describe('a gas receipt', () => {
     );
   });
 });
+
+test('a product exchanged on a sale is not a coupon in an export without unit prices', () => {
+  const exchanged = {
+    itemNumber: '1900500',
+    itemDescription01: 'AIR FRYER',
+    unit: -1,
+    amount: -8.99,
+    taxFlag: 'Y',
+  };
+
+  expect(parseItems(towels, exchanged)[1]).toMatchObject({
+    kind: 'product',
+    itemNumber: '1900500',
+  });
+});

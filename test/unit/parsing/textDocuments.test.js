@@ -132,6 +132,10 @@ describe('totals', () => {
       ['SUBTOTAL 14.99', 'TAX 1.20', '**** TOTAL 16119'],
     ],
     [
+      'a column of amounts lacks the total',
+      ['SUBTOTAL', 'TAX', '**** TOTAL', '14.99', '1.20'],
+    ],
+    [
       'there are two taxes',
       ['State tax 1.00', 'City tax (1.5%): 0.2', 'TOTAL 16.19'],
     ],
@@ -197,6 +201,7 @@ describe('warnings', () => {
 test.each([
   ['notReceipt', ''],
   ['notReceipt', 'Dear member,\nyour renewal is due.\nTotal: $65.00'],
+  ['noTotal', '123456 TOWELS 14.99\nSUBTOTAL 14.99\nTAX\n16.19\n**** TOTAL'],
   ['noTotal', '123456 TOWELS 14.99\n222222 TEA 2.00'],
   [
     'onlineOrder',
@@ -258,4 +263,26 @@ describe.each(SAMPLE_NAMES)('%s is unchanged by', name => {
 
     expect(serializeReceipt(createVariant(text))).toBe(serializeReceipt(text));
   });
+});
+
+test.each([
+  '12/28/2026 17:45:09 901 5 303 20',
+  '12/28/2026 17:45 901 5 303 20 14.99',
+])('the footer "%s" gives the date and time', footer => {
+  expect(parseRows('123456 TOWELS 14.99', 'TOTAL 14.99', footer)).toMatchObject(
+    {
+      purchaseDate: '2026-12-28',
+      purchaseTime: '17:45',
+    },
+  );
+});
+
+test('a date with a mistyped century stays unknown', () => {
+  const receipt = parseRows(
+    'Date: 1/3/2207',
+    '123456 TOWELS 14.99',
+    'TOTAL 14.99',
+  );
+
+  expect(receipt.purchaseDate).toBeNull();
 });

@@ -8,9 +8,9 @@ import {
   isCouponLine,
   type UnattributedLine,
 } from '../coupons';
+import { FEE_DEPARTMENT } from '../lineTraits';
 import type { RetailerCoupon, RetailerItem } from './schema';
 
-const FEE_DEPARTMENT = 0;
 export const GAS_DEPARTMENT = 53;
 /** Elsewhere, a unit price that disagrees with the amount is a price override. */
 const FRESH_FOOD_DEPARTMENTS = new Set([17, 18, 19, 61, 62, 63, 65, 88]);
@@ -26,7 +26,8 @@ function getLineKind(
   const evidence = {
     name,
     lineTotal: convertDollarsToCents(item.amount),
-    hasTaxFlag: Boolean(item.taxFlag && item.itemUnitPriceAmount),
+    // A coupon's unit price is 0. Older exports state no unit prices.
+    hasTaxFlag: Boolean(item.taxFlag) && item.itemUnitPriceAmount !== 0,
   };
   if (hasCouponReference || isCouponLine(evidence, isReturn)) {
     return 'coupon';

@@ -21,7 +21,7 @@ export interface IdentityCells {
 }
 
 const BARCODE_ROW = /^(?:barcode:? )?0?(\d{23})$/i;
-const FOOTER_START = /^\d\d\/\d\d\/\d{4} ?\d\d:\d\d[\d ]+$/;
+const FOOTER_START = /^\d\d\/\d\d\/\d{4} ?\d\d:\d\d(?::\d\d )?[\d .]+$/;
 const FOOTER_NUMBERS = /^ (\d{1,5}) \d{1,3} (\d{1,4}) \d{1,4}$/;
 const REGISTER_ROW =
   /^whse ?:? ?(\d{1,5}) ?trm ?:? ?\d{1,4} ?trn ?:? ?(\d{1,6})(?: ?opt? ?:? ?\d{0,6})?$/i;

@@ -15,14 +15,16 @@ export interface ItemCells {
 const TAX_FLAG = String.raw`(?: ?([a-z])| (\d))?`;
 /** The lazy prefix leaves a sign with the amount; `$` makes it the row's last amount. */
 const TRAILING_AMOUNT = new RegExp(
-  String.raw`^(.*?(?:[ ;]|\D[,:]))(${AMOUNT})${TAX_FLAG}$`,
+  String.raw`^(.*?(?:[ ;]|\D[,:]|\.\d\d,))(${AMOUNT})${TAX_FLAG}$`,
   'i',
 );
 const AMOUNT_ONLY = new RegExp(`^${AMOUNT}${TAX_FLAG}$`, 'i');
 const NUMBER_CELL =
   /^(?:[a-z] |[ef])?(\d{1,10})(?:[ ,;:]+|(?=\/ ?\d{4,}\b)|$)/i;
 const FIRST_ITEM_NUMBER = /(?:^|[ (#:,;])#?(\d{4,8})(?:[ ),;:]|$)/;
-const COUNT_BEFORE_ITEM_NUMBER = /^\d{1,3} (?:x )?\d{4,8} /i;
+/** `2 123456 Towels` or `2 Towels 123456`. */
+const COUNT_BEFORE_ITEM_NUMBER =
+  /^\d{1,3} (?:(?:x )?\d{4,8} |[a-z][^/]* \(?#?\d{5,8}\b)/i;
 const ITEM_LABEL =
   /^(?:[-*•]|\d{1,3}[.)]?$)|\b(?:item|sku)(?: no\.?| number)?[ :#]*$/gi;
 const EDGE_PUNCTUATION = /^(?:[ ,;:]|- )+|(?:[ ,;:]| -|\.{2,})+$/g;

@@ -7,6 +7,7 @@ import {
   isCouponLine,
   type UnattributedLine,
 } from '../coupons';
+import { MAX_WEIGHED_NUMBER_LENGTH } from '../lineTraits';
 import type { ItemCells } from './itemRow';
 import {
   extractQuantity,
@@ -21,7 +22,6 @@ const PAPER_COUPON_NUMBER = /^000\d{7}$/;
 const FEE_REFERENCE = /\D\/ ?(\d+)$/;
 /** Paper prints these fees without a reference. */
 const FEE_NAME = /^(?:CA REDEMP\b|(?:CRV|(?:BOTTLE )?DEPOSIT)$)/i;
-const MAX_WEIGHED_NUMBER_LENGTH = 5;
 
 function isFeeLine(cells: ItemCells, productAbove: ItemNumber): boolean {
   const reference = FEE_REFERENCE.exec(cells.name)?.[1];
@@ -98,13 +98,37 @@ function createLine(
   };
 }
 
+function isQuantityOf(
+  quantityRow: Row | undefined,
+  row: Row | undefined,
+): boolean {
+  return (
+    quantityRow?.type === 'quantity' &&
+    row?.type === 'item' &&
+    isExactQuantity(quantityRow.cells, row.cells.lineTotal)
+  );
+}
+
+/** A quantity is printed above its item, but may be typed or recognized below it. */
+function moveQuantitiesAboveItems(rows: Row[]): Row[] {
+  const ordered: Row[] = [];
+  rows.forEach((row, index) => {
+    const isBelowItem =
+      isQuantityOf(row, ordered[index - 1]) &&
+      !isQuantityOf(ordered[index - 2], ordered[index - 1]) &&
+      !isQuantityOf(row, rows[index + 1]);
+    ordered.splice(isBelowItem ? index - 1 : index, 0, row);
+  });
+  return ordered;
+}
+
 /** Builds the lines of an item table. Voided rows, which print 0.00, are dropped. */
 export function buildLines(rows: Row[], isReturn: boolean): ParsedLine[] {
   const entries: UnattributedLine[] = [];
   let quantityAbove: PrintedQuantity | null = null;
   let productAbove = '';
 
-  for (const row of rows) {
+  for (const row of moveQuantitiesAboveItems(rows)) {
     if (row.type === 'item' && row.cells.lineTotal !== 0) {
       const kind = getLineKind(row.cells, productAbove, isReturn);
       const line = createLine(row.cells, kind, quantityAbove);

@@ -13,6 +13,7 @@ const QUANTITY_IN_NAME = new RegExp(
   `(?:^| )\\(?${QUANTITY}\\)?(?: =)?(?= |$)`,
   'i',
 );
+const QUANTITY_COLUMNS = /[ ,;]+(\d{1,3})[ ,;]+(\$?\d+\.\d\d)$/;
 const COUNT_IN_NAME =
   /^([1-9]\d?) x |(?:^| )(?:qty|quantity):? ?([1-9]\d{0,2})\b/i;
 
@@ -38,16 +39,17 @@ export function isExactQuantity(
   return Math.abs((count * priceMills) / 10 - Math.abs(lineTotal)) < 1;
 }
 
-/** Splits a typed `2 @ 5.49` or `qty 2` from an item's name. */
+/** Splits a typed `2 @ 5.49`, `2 5.49` or `qty 2` from an item's name. */
 export function extractQuantity(
   name: string,
   lineTotal: Cents,
 ): { name: string; quantity: PrintedQuantity | null } {
-  const priced = QUANTITY_IN_NAME.exec(name);
+  const text = name.replace(QUANTITY_COLUMNS, ' $1 @ $2');
+  const priced = QUANTITY_IN_NAME.exec(text);
   const quantity = priced && createQuantity(priced);
   // A package size such as `2X1.89` has the same form, but not the line's total.
   if (quantity && isExactQuantity(quantity, lineTotal)) {
-    return { name: name.replace(QUANTITY_IN_NAME, '').trim(), quantity };
+    return { name: text.replace(QUANTITY_IN_NAME, '').trim(), quantity };
   }
   const counted = COUNT_IN_NAME.exec(name);
   if (!counted) {

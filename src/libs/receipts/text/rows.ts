@@ -106,6 +106,10 @@ export function classifyRow(text: string): Row {
   return { ...classifyContent(text), text };
 }
 
+export function joinRows(rows: Row[]): Row {
+  return classifyRow(rows.map(row => row.text).join(' '));
+}
+
 export function isTotalRow(
   row: Row,
   ...fields: TotalCells['field'][]

@@ -54,9 +54,13 @@ function findTax(rows: TotalCells[]): Cents | undefined {
   return (taxRows[0] ?? rows.find(row => row.field === 'totalTax'))?.amount;
 }
 
+function isPlausibleTax(tax: Cents, subtotal: Cents): boolean {
+  const rate = tax / subtotal;
+  return tax === 0 || (rate > 0 && rate <= MAX_TAX_RATE);
+}
+
 function inferTax(subtotal: Cents, total: Cents): Cents {
-  const rate = (total - subtotal) / subtotal;
-  return rate > 0 && rate <= MAX_TAX_RATE ? total - subtotal : 0;
+  return isPlausibleTax(total - subtotal, subtotal) ? total - subtotal : 0;
 }
 
 /** Derives a missing amount from the other two. Null if the total stays unknown. */
@@ -67,7 +71,10 @@ export function resolveTotals(rows: TotalCells[]) {
   const tax = findTax(rows);
 
   if (total === undefined) {
-    return subtotal === undefined || tax === undefined
+    // No warning can reveal a misplaced amount in a derived total.
+    return subtotal === undefined ||
+      tax === undefined ||
+      !isPlausibleTax(tax, subtotal)
       ? null
       : { subtotal, tax, total: subtotal + tax };
   }
