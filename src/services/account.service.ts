@@ -130,7 +130,7 @@ export function createAccountService({
     try {
       return await send(tokens.idToken);
     } catch (error) {
-      if (!hasFailure(error, 'unauthorized')) {
+      if (signal.aborted || !hasFailure(error, 'unauthorized')) {
         throw error;
       }
     }

@@ -15,6 +15,13 @@ export function hasFailure(error: unknown, failure: SyncFailure): boolean {
   return error instanceof SyncError && error.failure === failure;
 }
 
+/** The server answered, and repeating the request would give the same answer. */
+export function isUnusableResponse(error: unknown): boolean {
+  return (
+    hasFailure(error, 'badRequest') || hasFailure(error, 'invalidResponse')
+  );
+}
+
 export function isReconnectRequired(failure: SyncFailure | null): boolean {
   return (
     failure === 'unauthorized' ||

@@ -1,6 +1,10 @@
-import { uniqBy } from 'es-toolkit';
+import { orderBy, uniqBy } from 'es-toolkit';
 import { getCheckpointDate } from '../../libs/sync/checkpoint';
-import { hasFailure, SyncError } from '../../libs/sync/failures';
+import {
+  hasFailure,
+  isUnusableResponse,
+  SyncError,
+} from '../../libs/sync/failures';
 import {
   parseDetail,
   parseListEntry,
@@ -47,10 +51,6 @@ async function findMissingListings(
     .map(({ listing }) => listing);
 }
 
-function compareNewestFirst(first: ReceiptListing, second: ReceiptListing) {
-  return (second.purchaseDate ?? '').localeCompare(first.purchaseDate ?? '');
-}
-
 /** Rejects on a failure that would also affect every other receipt. */
 async function downloadReceipt(
   { archive, client }: Options,
@@ -65,10 +65,7 @@ async function downloadReceipt(
     const [result] = receipt ? await archive.appendReceipts([receipt]) : [];
     return result?.status ?? 'unreadable';
   } catch (error) {
-    if (
-      hasFailure(error, 'badRequest') ||
-      hasFailure(error, 'invalidResponse')
-    ) {
+    if (isUnusableResponse(error)) {
       return 'unreadable';
     }
     if (hasFailure(error, 'unavailable')) {
@@ -144,7 +141,7 @@ export async function downloadReceipts(
   const missingListings = await findMissingListings(archive, entries);
   const { unreadableReceipts } = await downloadListings(
     options,
-    missingListings.sort(compareNewestFirst),
+    orderBy(missingListings, [listing => listing.purchaseDate ?? ''], ['desc']),
     entries.length - missingListings.length,
   );
   return getCheckpointDate(

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { hasFailure, SyncError } from '../../libs/sync/failures';
+import { isUnusableResponse, SyncError } from '../../libs/sync/failures';
 import type { AuthorizationGrant } from '../../types/device/signIn';
 import { createTransport, type TransportDependencies } from './transport';
 
@@ -62,10 +62,8 @@ export function createTokenClient(dependencies: TransportDependencies) {
       );
       return { ...tokens, refreshToken: tokens.refreshToken ?? refreshToken };
     } catch (error) {
-      // A rejected refresh token is a 400 whose body may be JSON or HTML.
-      throw hasFailure(error, 'badRequest')
-        ? new SyncError('unauthorized')
-        : error;
+      // A rejected refresh token is a 400, or an HTML page with no token.
+      throw isUnusableResponse(error) ? new SyncError('unauthorized') : error;
     }
   }
 

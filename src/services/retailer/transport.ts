@@ -53,6 +53,12 @@ export function createTransport({
     return buildSettings.retailer;
   }
 
+  async function assertOnline(): Promise<void> {
+    if (!(await connectivity.isOnline())) {
+      throw new SyncError('offline');
+    }
+  }
+
   async function postOnce({ url, headers, body }: PostRequest) {
     const client = createHttpClient({
       userAgent: buildSettings.userAgent,
@@ -77,15 +83,14 @@ export function createTransport({
   ): Promise<unknown> {
     const { timing } = getSettings();
     for (let attemptIndex = 0; ; attemptIndex += 1) {
-      if (!(await connectivity.isOnline())) {
-        throw new SyncError('offline');
-      }
+      await assertOnline();
       try {
         return await postOnce(request);
       } catch (error) {
         const attempt = describeFailedAttempt(error);
         const delayMs = getRetryDelayMs(attempt, attemptIndex, timing);
         if (delayMs === null) {
+          await assertOnline();
           throw new SyncError(attempt.failure);
         }
         await delay(delayMs, { signal });

@@ -137,6 +137,19 @@ describe('token refresh', () => {
     expect(await app.runSync()).toMatchObject({ state: 'failed', failure });
   });
 
+  test('a refresh response without a token ends the run after one attempt', async () => {
+    const app = await createSignedInApp();
+    app.onRequestAt(1, app.account.expireIdTokens);
+    app.account.setFault({ fault: 'graphqlErrors', call: 'token' });
+
+    expect(await app.runSync()).toMatchObject({
+      state: 'failed',
+      failure: 'unauthorized',
+      unreadableReceipts: [],
+    });
+    expect(app.listCalls()).toEqual(['list', 'detail', 'token']);
+  });
+
   test("a restored tokenRef does not use another session's secret", async () => {
     const app = await createSignedInApp();
     await replaceSyncSession(app.services.database, 'restored-token-ref');
@@ -177,6 +190,16 @@ describe('disconnect', () => {
 
     expect(await app.runSync()).toBeNull();
     expect(app.listCalls()).toEqual(['list', 'detail']);
+  });
+
+  test('sends no refresh token when the request in flight returns 401', async () => {
+    const app = await createSignedInApp();
+    app.account.expireIdTokens();
+    app.onRequestAt(0, app.services.sync.disconnectAccount);
+
+    await app.runSync();
+
+    expect(app.listCalls()).toEqual(['list']);
   });
 
   test('discards the tokens of a refresh in flight', async () => {

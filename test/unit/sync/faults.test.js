@@ -165,6 +165,17 @@ describe('a failure in mid-run', () => {
     expect(await app.services.archive.countReceipts()).toBe(2);
   });
 
+  test('going offline during the last attempt fails the run as offline', async () => {
+    const app = await createSignedInApp({ receiptCount: 1 });
+    app.account.setFault({ fault: 'drop', call: 'detail' });
+    app.onRequestAt(3, () => app.device.connectivity.setOnline(false));
+
+    expect(await app.runSync()).toMatchObject({
+      state: 'failed',
+      failure: 'offline',
+    });
+  });
+
   test('a full disk fails the run', async () => {
     const app = await createSignedInApp({ receiptCount: 50 });
     await app.services.database.execute('PRAGMA max_page_count = 1');
