@@ -94,7 +94,10 @@ export function createFakeBilling() {
       return 'restored';
     },
     onEntitlementChange(listener) {
-      listener(store.getState().subscription);
+      const { behavior, subscription } = store.getState();
+      if (behavior !== 'unreachable') {
+        listener(subscription);
+      }
       return store.subscribe((state, previous) => {
         if (state.subscription !== previous.subscription) {
           listener(state.subscription);

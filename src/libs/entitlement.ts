@@ -35,6 +35,19 @@ function isSubscriptionActive(
   );
 }
 
+/** A preview can outlast a cancelled subscription. */
+function getPlusEndTime(
+  { expiresAt, willRenew }: StoreSubscription,
+  preview: Preview | null,
+): Timestamp | null {
+  if (willRenew || expiresAt === null) {
+    return null;
+  }
+  return preview && !preview.hasEnded
+    ? Math.max(expiresAt, preview.endsAt)
+    : expiresAt;
+}
+
 export function resolveEntitlement(
   preview: Preview | null,
   subscription: StoreSubscription,
@@ -45,16 +58,15 @@ export function resolveEntitlement(
     previewEndsAt: preview?.endsAt ?? null,
   };
   if (isSubscriptionActive(subscription, now)) {
-    const plusEndsAt = subscription.willRenew ? null : subscription.expiresAt;
+    const plusEndsAt = getPlusEndTime(subscription, preview);
     return { ...previewDates, status: 'active', source: 'store', plusEndsAt };
   }
   if (preview && !preview.hasEnded && now < preview.endsAt) {
-    const plusEndsAt = preview.endsAt;
     return {
       ...previewDates,
       status: 'preview',
       source: 'preview',
-      plusEndsAt,
+      plusEndsAt: preview.endsAt,
     };
   }
   const hasSubscribed = subscription.status !== 'none';

@@ -2,8 +2,9 @@ import type { Device } from '../types/device';
 import { openServices } from '.';
 
 async function runBackgroundRefresh(device: Device): Promise<void> {
-  const { alerts, catalog } = await openServices(device);
+  const { alerts, catalog, entitlement } = await openServices(device);
   try {
+    await entitlement.refreshSubscription();
     // With no alert to deliver, a download would only cost data and battery.
     if (await alerts.hasWatchedProducts()) {
       await catalog.refreshCatalog();

@@ -14,7 +14,12 @@ import {
 } from '../libs/entitlement';
 import type { Billing } from '../types/device/billing';
 import type { Clock } from '../types/device/system';
-import type { AccessPolicy, Entitlement, Gated } from '../types/entitlement';
+import type {
+  AccessPolicy,
+  Entitlement,
+  Gated,
+  StoreSubscription,
+} from '../types/entitlement';
 import type { EventBus } from '../types/events';
 import type { Unsubscribe } from '../types/primitives';
 import type { Database, SqlExecutor } from '../types/sql';
@@ -24,6 +29,24 @@ interface Dependencies {
   clock: Clock;
   database: Database;
   events: EventBus;
+}
+
+/** iOS gives a background task 30 seconds in total. */
+const STORE_TIMEOUT_MS = 5000;
+
+/** Null if the store reports nothing within STORE_TIMEOUT_MS. */
+function waitForSubscription(
+  billing: Billing,
+): Promise<StoreSubscription | null> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribe: Unsubscribe = noop;
+  return new Promise<StoreSubscription | null>(resolve => {
+    timer = setTimeout(() => resolve(null), STORE_TIMEOUT_MS);
+    unsubscribe = billing.onEntitlementChange(resolve);
+  }).finally(() => {
+    clearTimeout(timer);
+    unsubscribe();
+  });
 }
 
 export type EntitlementService = ReturnType<typeof createEntitlementService>;
@@ -62,6 +85,17 @@ export function createEntitlementService({
   /** Call in each transaction that adds a receipt; only the first has an effect. */
   function startPreviewOnce(transaction: SqlExecutor): Promise<void> {
     return insertPreviewIfAbsent(transaction, createPreview(clock.getTime()));
+  }
+
+  /** Queries the store once, for a renewal or an expiry while no watcher runs. */
+  async function refreshSubscription(): Promise<void> {
+    if ((await selectSubscription(database)).status === 'none') {
+      return;
+    }
+    const subscription = await waitForSubscription(billing);
+    if (subscription) {
+      await upsertSubscription(database, subscription);
+    }
   }
 
   /** Stores what the app store reports, and publishes `entitlement` on a change. */
@@ -113,6 +147,7 @@ export function createEntitlementService({
     getAccess,
     loadIfPlus,
     startPreviewOnce,
+    refreshSubscription,
     startWatching,
   };
 }

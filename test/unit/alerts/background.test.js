@@ -1,8 +1,11 @@
-import { millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { createSubscription } from '../../../dev/fakes/billing';
+import { upsertSubscription } from '../../../src/database/entitlement';
 import { registerBackgroundRefresh } from '../../../src/services/backgroundRefresh';
 import { buildOffer } from '../../support/builders';
+import { registerCleanup } from '../../support/cleanup';
 import { createTestAppWithRetailer } from '../../support/retailer';
-import { PRODUCT } from './support/alertApp';
+import { createAlertApp, PRODUCT } from './support/alertApp';
 
 /** No watchers run, as with the app closed. */
 async function createClosedApp() {
@@ -58,5 +61,53 @@ describe('the background task', () => {
     app.retailer.catalog.configure({ behavior: 'serverError' });
     await app.runTask();
     expect(app.countPosts()).toBe(1);
+  });
+});
+
+describe('when the subscription changes while the app is closed', () => {
+  async function createAppWithDueAlert(status) {
+    const app = await createAlertApp({ status });
+    app.stopWatchers();
+    await app.storeOffers(buildOffer());
+    registerBackgroundRefresh(app.device);
+    return { ...app, runTask: app.device.backgroundTask.runTask };
+  }
+
+  test('alerts continue after a renewal', async () => {
+    const app = await createAppWithDueAlert('active');
+    await upsertSubscription(app.services.database, {
+      ...createSubscription('active'),
+      expiresAt: app.device.clock.getTime() - 30 * millisecondsInDay,
+    });
+    await app.runTask();
+    expect(app.countPosts()).toBe(1);
+  });
+
+  test('alerts stop after an expiry', async () => {
+    const app = await createAppWithDueAlert('active');
+    app.device.billing.store.setState({
+      subscription: createSubscription('expired'),
+    });
+    await app.runTask();
+    expect(app.countPosts()).toBe(0);
+  });
+
+  test('the stored subscription applies if the store is unreachable', async () => {
+    const app = await createAppWithDueAlert('active');
+    app.device.billing.store.setState({
+      behavior: 'unreachable',
+      subscription: createSubscription('expired'),
+    });
+    jest.useFakeTimers();
+    registerCleanup(jest.useRealTimers);
+    await Promise.all([app.runTask(), jest.runAllTimersAsync()]);
+    expect(app.countPosts()).toBe(1);
+  });
+
+  test('the store is not queried for a member who never subscribed', async () => {
+    const app = await createAppWithDueAlert('preview');
+    const subscribe = jest.spyOn(app.device.billing, 'onEntitlementChange');
+    await app.runTask();
+    expect(subscribe).not.toHaveBeenCalled();
   });
 });

@@ -106,6 +106,18 @@ describe('subscription', () => {
     );
   });
 
+  test('a cancelled subscription does not shorten a longer preview', async () => {
+    const { services } = await createSubscribedApp({
+      remainingDayCount: 7,
+      willRenew: false,
+    });
+    await services.archive.appendReceipts([buildReceipt()]);
+
+    const entitlement = await services.entitlement.getEntitlement();
+
+    expect(entitlement.plusEndsAt).toBe(entitlement.previewEndsAt);
+  });
+
   test.each([
     { willRenew: false, remainingDayCount: -1, expectedStatus: 'expired' },
     { willRenew: true, remainingDayCount: -15, expectedStatus: 'active' },
