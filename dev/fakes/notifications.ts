@@ -66,6 +66,8 @@ export function createFakeNotifications(clock: Clock) {
       store.setState(state => ({ scheduled: excludeId(state.scheduled, id) })),
     listScheduledIds: async () =>
       store.getState().scheduled.map(({ id }) => id),
+    listDisplayedIds: async () =>
+      store.getState().displayed.map(({ id }) => id),
     onPress: presses.subscribe,
   };
 

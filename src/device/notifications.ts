@@ -182,6 +182,10 @@ export function createNotifications(): Notifications {
     },
     cancelScheduled: id => notifee.cancelTriggerNotification(id),
     listScheduledIds: () => notifee.getTriggerNotificationIds(),
+    async listDisplayedIds() {
+      const displayed = await notifee.getDisplayedNotifications();
+      return displayed.flatMap(({ id }) => id ?? []);
+    },
     onPress(listener) {
       emitLaunchPress().catch(noop);
       return presses.subscribe(listener);

@@ -16,12 +16,17 @@ import { toLocalDate } from '../libs/dates';
 import { getAccessPolicy } from '../libs/entitlement';
 import type { Alert, AlertLogEntry } from '../types/alert';
 import type { Notifications } from '../types/device/notifications';
+import type { SecureStore } from '../types/device/signIn';
 import type { Clock } from '../types/device/system';
 import type { Gated } from '../types/entitlement';
 import type { EventBus, Topic } from '../types/events';
 import type { Unsubscribe } from '../types/primitives';
 import type { Database, SqlExecutor } from '../types/sql';
 import type { EntitlementService } from './entitlement.service';
+import {
+  markScheduledOnDevice,
+  readNotificationState,
+} from './notificationState';
 import type { UsageService } from './usage.service';
 
 interface Dependencies {
@@ -30,6 +35,7 @@ interface Dependencies {
   entitlement: EntitlementService;
   events: EventBus;
   notifications: Notifications;
+  secureStore: SecureStore;
   usage: UsageService;
 }
 
@@ -58,18 +64,19 @@ export function createAlertsService({
   entitlement,
   events,
   notifications,
+  secureStore,
   usage,
 }: Dependencies) {
   /** Plans from one database snapshot, and logs the plan before any of it is posted. */
   async function commitPlan(): Promise<AlertPlan> {
     const { status, plusEndsAt } = await entitlement.getEntitlement();
     const { hasPlus } = getAccessPolicy(status);
-    const permission = await notifications.getPermission();
-    const triggerIds = await notifications.listScheduledIds();
+    const state = await readNotificationState(notifications, secureStore);
     return database.runTransaction(async transaction => {
       const now = clock.getTime();
       const products = await listWatchedProducts(transaction, hasPlus);
       const plan = planAlerts({
+        ...state,
         now,
         plusEndsAt,
         products,
@@ -79,8 +86,6 @@ export function createAlertsService({
           toLocalDate(now),
         ),
         entries: await selectUnshownEntries(transaction),
-        hasPermission: permission === 'granted',
-        triggerIds,
       });
       await upsertAlerts(transaction, plan.toMarkShown, 'shown');
       await deleteAlerts(transaction, plan.toDelete);
@@ -108,10 +113,13 @@ export function createAlertsService({
     if (plan.toMarkShown.length > 0) {
       await usage.incrementCounter('alertsShown', plan.toMarkShown.length);
     }
-    for (const id of plan.triggerIdsToCancel) {
-      await notifications.cancelScheduled(id);
+    if (plan.toSchedule.length > 0) {
+      await markScheduledOnDevice(secureStore);
     }
-    // A failed alert stays pending for the next check, and must not block the others.
+    // The next check repeats a failed step, so it must not block the others.
+    for (const id of plan.triggerIdsToCancel) {
+      await notifications.cancelScheduled(id).catch(noop);
+    }
     for (const alert of plan.toShow) {
       await showAlert(alert).catch(noop);
     }

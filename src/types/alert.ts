@@ -20,3 +20,14 @@ export type AlertStatus = 'pending' | 'scheduled' | 'shown';
 export interface AlertLogEntry extends Alert {
   status: AlertStatus;
 }
+
+/** What the device reports at the start of a check. */
+export interface NotificationState {
+  hasPermission: boolean;
+  /** False after a device transfer, which copies the log but no trigger. */
+  hasScheduledOnDevice: boolean;
+  /** The notification ids that the operating system holds a trigger for. */
+  triggerIds: string[];
+  /** The ids of delivered notifications that the member has not dismissed. */
+  displayedIds: string[];
+}

@@ -7,7 +7,11 @@ import {
   partition,
   sortBy,
 } from 'es-toolkit';
-import type { Alert, AlertLogEntry } from '../../types/alert';
+import type {
+  Alert,
+  AlertLogEntry,
+  NotificationState,
+} from '../../types/alert';
 import type { Offer } from '../../types/offer';
 import type { Timestamp } from '../../types/primitives';
 import type { SavedProduct } from '../../types/saved';
@@ -23,18 +27,15 @@ export const MAX_TRIGGER_COUNT = 24;
 /** After a time zone or clock change, a trigger can fire before its logged time. */
 const CLOCK_TOLERANCE_MS = millisecondsInDay;
 
-interface PlannerInput {
+interface PlannerInput extends NotificationState {
   now: Timestamp;
   plusEndsAt: Timestamp | null;
-  hasPermission: boolean;
   /** Saved products with alerts on. Empty without Plus. */
   products: SavedProduct[];
   /** Their offers, except those that the log records as shown. */
   offers: Offer[];
   /** The log entries that are pending or scheduled. */
   entries: AlertLogEntry[];
-  /** The notification ids that the operating system holds a trigger for. */
-  triggerIds: string[];
 }
 
 /** The steps must be applied in the order of these fields. */
@@ -49,19 +50,26 @@ export interface AlertPlan {
   toSchedule: Alert[];
 }
 
-/**
- * A trigger that is missing well before its time was lost, as in a device
- * transfer. One that fired without permission showed nothing.
- */
-function isDelivered(
+/** A trigger that is missing before its time was lost, not fired. */
+function hasTriggerFired(
   entry: AlertLogEntry,
-  { now, hasPermission, triggerIds }: PlannerInput,
+  { now, hasScheduledOnDevice, triggerIds }: PlannerInput,
 ): boolean {
+  const toleranceMs = hasScheduledOnDevice ? CLOCK_TOLERANCE_MS : 0;
   return (
-    entry.status === 'scheduled' &&
-    hasPermission &&
-    entry.sentAt <= now + CLOCK_TOLERANCE_MS &&
+    entry.sentAt <= now + toleranceMs &&
     !triggerIds.includes(getNotificationId(entry))
+  );
+}
+
+/** A trigger that fired without permission showed nothing. */
+function isDelivered(entry: AlertLogEntry, input: PlannerInput): boolean {
+  if (entry.status !== 'scheduled') {
+    return false;
+  }
+  return (
+    input.displayedIds.includes(getNotificationId(entry)) ||
+    (input.hasPermission && hasTriggerFired(entry, input))
   );
 }
 

@@ -19,6 +19,7 @@ export interface Notifications {
   ): Promise<void>;
   cancelScheduled(id: string): Promise<void>;
   listScheduledIds(): Promise<string[]>;
+  listDisplayedIds(): Promise<string[]>;
   /** The first listener also receives the press that launched the app, once. */
   onPress(listener: (itemNumber: ItemNumber) => void): Unsubscribe;
 }

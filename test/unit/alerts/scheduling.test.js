@@ -123,9 +123,19 @@ describe('a scheduled alert', () => {
     expect(app.countPosts()).toBe(1);
   });
 
-  test('is not repeated when the clock is set back after it fired', async () => {
+  test('is not repeated when the clock is set back by days while it is displayed', async () => {
     const app = await createAppWithTrigger();
     app.setTime('2027-01-11T08:30');
+    app.setTime('2027-01-07T12:00');
+    await app.returnToApp();
+    app.setTime('2027-01-11T08:30');
+    expect(app.countPosts()).toBe(1);
+  });
+
+  test('is not repeated when the clock is set back by hours after it was dismissed', async () => {
+    const app = await createAppWithTrigger();
+    app.setTime('2027-01-11T08:30');
+    app.device.notifications.store.setState({ displayed: [] });
     app.setTime('2027-01-11T05:30');
     await app.returnToApp();
     app.setTime('2027-01-11T08:30');
@@ -140,7 +150,33 @@ describe('a scheduled alert', () => {
     expect(app.getScheduled()).toEqual([]);
   });
 
-  test('is scheduled again if its trigger was lost in a device transfer', async () => {
+  test('is scheduled again after a device transfer on the day before', async () => {
+    const app = await createAppWithTrigger();
+    app.setTime('2027-01-10T20:00');
+    app.device.notifications.store.setState({ scheduled: [] });
+    app.device.secureStore.store.setState({ secrets: {} });
+    await app.returnToApp();
+    expect(listFireTimes(app)).toEqual(['01-11 08:00']);
+  });
+
+  test('does not block other alerts if cancelling it fails', async () => {
+    const app = await createAppWithTrigger();
+    jest
+      .spyOn(app.device.notifications, 'cancelScheduled')
+      .mockRejectedValue(new Error('Injected failure'));
+    await app.storeOffers(buildOffer({ id: 'current' }));
+    expect(app.countPosts()).toBe(1);
+  });
+
+  test('is logged as shown if permission is denied while it is displayed', async () => {
+    const app = await createAppWithTrigger();
+    app.setTime('2027-01-11T10:00');
+    app.device.notifications.store.setState({ permission: 'denied' });
+    await app.returnToApp();
+    expect(await app.listStatuses()).toEqual(['shown']);
+  });
+
+  test('is scheduled again if its trigger is lost days early', async () => {
     const app = await createAppWithTrigger();
     app.device.notifications.store.setState({ scheduled: [] });
     await app.returnToApp();

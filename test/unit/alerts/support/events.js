@@ -175,7 +175,7 @@ const restoreBackup = defineAppEvent(
   },
 );
 
-const moveToNewPhone = {
+const restoreOnNewPhone = {
   async applyEvent(simulation, event) {
     await exportBackup.applyEvent(simulation);
     await simulation.killApp();
@@ -183,6 +183,18 @@ const moveToNewPhone = {
     simulation.model.state.alertsOnByItem.clear();
     await refreshCatalog.applyEvent(simulation, { change: 'none' });
     await restoreBackup.applyEvent(simulation, event);
+  },
+};
+
+/** The database moves to the new phone; notifications and the secure store do not. */
+const transferDevice = {
+  async applyEvent(simulation) {
+    const { notifications, secureStore } = simulation.device;
+    await simulation.killApp();
+    notifications.deliverDueNotifications();
+    notifications.store.setState({ displayed: [], scheduled: [] });
+    secureStore.store.setState({ secrets: {} });
+    await simulation.openApp();
   },
 };
 
@@ -207,9 +219,9 @@ const advanceClock = {
 const setClockBack = {
   fields: { hourCount: fc.constantFrom(1, 10, 24, 72, 30 * 24) },
   async applyEvent(simulation, { hourCount }) {
-    // Beyond a day, a fired trigger looks like a lost one; see docs/alerts.md.
-    if (hourCount > 24) {
-      await simulation.openApp();
+    // Beyond a day, a dismissed alert looks like a lost trigger; see docs/alerts.md.
+    if (hourCount <= 24) {
+      simulation.device.notifications.store.setState({ displayed: [] });
     }
     simulation.device.clock.advanceTime(-hourCount * millisecondsInHour);
     await simulation.openApp();
@@ -248,5 +260,6 @@ export const eventTypes = {
   setClockBack,
   exportBackup,
   restoreBackup,
-  moveToNewPhone,
+  restoreOnNewPhone,
+  transferDevice,
 };
