@@ -1,4 +1,4 @@
-import { v4 as createUuid } from 'uuid';
+import { v7 as createUuid } from 'uuid';
 import packageJson from '../../package.json';
 import type { BuildSettings } from '../../src/types/device/buildSettings';
 import { createFakeBilling } from './billing';

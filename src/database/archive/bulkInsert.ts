@@ -17,14 +17,13 @@ export async function insertRows<Row>(
   const getters = Object.values(columns);
   const names = Object.keys(columns).join(', ');
   const values = getters
-    .map((_, index) => `cells ->> '$[${index}]'`)
+    .map((_, index) => `value ->> '$[${index}]'`)
     .join(', ');
-  // Materializing JSONB parses each row once instead of once per column.
+  // jsonb_each parses each row once instead of once per column.
   // SQLite's grammar needs a WHERE clause between SELECT and ON CONFLICT.
   await sql.execute(
-    `WITH input AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
-     INSERT INTO ${table} (${names})
-     SELECT ${values} FROM input WHERE true ${conflictClause}`,
+    `INSERT INTO ${table} (${names})
+     SELECT ${values} FROM jsonb_each(?) WHERE true ${conflictClause}`,
     [JSON.stringify(rows.map(row => getters.map(getValue => getValue(row))))],
   );
 }

@@ -50,6 +50,12 @@ export function selectLineGroupTotals(
   );
 }
 
+/** Items that may have lines in category ?3. A coupon of an unknown item is 'other'. */
+const CANDIDATE_ITEMS = `
+  SELECT item_number FROM items WHERE category = ?3 OR former_categories_json IS NOT NULL
+  UNION ALL
+  SELECT item_number FROM line_items WHERE ?3 = 'other' AND kind = 'coupon'`;
+
 /** Largest first. The totals add up to the category's total. */
 export function selectItemTotals(
   sql: SqlExecutor,
@@ -61,7 +67,10 @@ export function selectItemTotals(
        coalesce((SELECT name FROM items WHERE item_number = lines.item_number),
          'Item ' || lines.item_number) AS name,
        sum(line_total) AS total, count(DISTINCT receipt_id) AS receiptCount
-     FROM ${COUNTED_LINES} AND ${LINE_GROUP} = ?3
+     FROM resolved_lines AS lines
+     WHERE lines.item_number IN (${CANDIDATE_ITEMS})
+       AND purchase_date BETWEEN ?1 AND ?2 AND ${LINE_GROUP} = ?3
+       AND receipt_id NOT IN (SELECT id FROM receipts WHERE hidden_from_totals)
      GROUP BY itemNumber ORDER BY sum(line_total) DESC, itemNumber`,
     [start, end, category],
   );

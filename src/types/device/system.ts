@@ -7,6 +7,7 @@ export interface Clock {
 }
 
 export interface IdGenerator {
+  /** Time-ordered (version 7), so that inserts append to the primary key. */
   createUuid(): string;
 }
 

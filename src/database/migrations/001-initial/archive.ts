@@ -32,7 +32,8 @@ const appendOnlyTables = [
   ) STRICT, WITHOUT ROWID`,
 
   `CREATE INDEX receipts_by_date
-   ON receipts (purchase_date, total, hidden_from_totals)`,
+   ON receipts (purchase_date, total, hidden_from_totals, tax, coupon_total,
+     is_price_adjustment)`,
 
   'CREATE INDEX receipts_by_warehouse ON receipts (warehouse_id, purchase_date)',
 
@@ -41,7 +42,6 @@ const appendOnlyTables = [
   `CREATE TABLE line_items (
     receipt_id TEXT NOT NULL REFERENCES receipts DEFERRABLE INITIALLY DEFERRED,
     position INTEGER NOT NULL,
-    id TEXT AS (receipt_id || ':' || position),
     purchase_date TEXT NOT NULL,
     kind TEXT NOT NULL,
     item_number TEXT NOT NULL,
@@ -55,7 +55,9 @@ const appendOnlyTables = [
     PRIMARY KEY (receipt_id, position)
   ) STRICT, WITHOUT ROWID`,
 
-  'CREATE INDEX line_items_by_item ON line_items (item_number, purchase_date)',
+  // The last two columns let per-item spend be summed from the index alone.
+  `CREATE INDEX line_items_by_item
+   ON line_items (item_number, purchase_date, kind, line_total)`,
 
   `CREATE TABLE receipt_texts (
     receipt_id TEXT PRIMARY KEY REFERENCES receipts DEFERRABLE INITIALLY DEFERRED,

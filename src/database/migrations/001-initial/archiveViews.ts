@@ -27,7 +27,7 @@ export const archiveViewSchema = [
   // The columns of `line_items`, and the category. A line that states a department
   // which its item has since left keeps that department's category.
   `CREATE VIEW resolved_lines AS
-   SELECT line_items.*,
+   SELECT line_items.*, receipt_id || ':' || position AS id,
      coalesce(
        iif(items.former_categories_json IS NULL, NULL,
          items.former_categories_json ->> ('$.' || coalesce(
