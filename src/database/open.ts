@@ -9,6 +9,8 @@ const PRAGMAS = [
   'PRAGMA synchronous = FULL',
   // REPLACE fires delete triggers only with this setting.
   'PRAGMA recursive_triggers = ON',
+  // Android 12 and earlier give SQLite no temporary directory for large sorts.
+  'PRAGMA temp_store = MEMORY',
 ];
 
 async function applyMigrations(database: Database): Promise<void> {

@@ -57,3 +57,15 @@ test('SQLITE_FULL is classified as a full disk', async () => {
 
   expect(failure).toBe('diskFull');
 });
+
+test.each([
+  ['foreign_keys', 1],
+  ['synchronous', 2],
+  ['temp_store', 2],
+])('PRAGMA %s is %d', async (name, expectedValue) => {
+  const { services } = await createTestApp();
+
+  const row = await services.database.selectOne(`PRAGMA ${name}`);
+
+  expect(row).toEqual({ [name]: expectedValue });
+});
