@@ -18,7 +18,7 @@ export function createEmitter<Value = void>(): Emitter<Value> {
   };
 }
 
-/** Buffers values while nobody listens and delivers them to the next listener. */
+/** Buffers values while there is no listener and delivers them to the next one. */
 export function createBufferedEmitter<Value>(): Emitter<Value> {
   const emitter = createEmitter<Value>();
   const buffer: Value[] = [];

@@ -24,7 +24,7 @@ export interface ItemReceipt {
   lines: ParsedLine[];
 }
 
-/** A price of one unit, from a source with sure quantities. */
+/** A price of one unit, from a source with explicit quantities. */
 export interface ShelfPrice {
   receiptId: string;
   date: LocalDate;

@@ -42,7 +42,7 @@ interface PlannerInput extends NotificationState {
 export interface AlertPlan {
   /** Scheduled alerts that the operating system has shown since the last check. */
   toMarkShown: Alert[];
-  /** Entries whose switch, offer or Plus has gone. */
+  /** Obsolete entries: `alertsOn` is false, the offer was removed, or Plus ended. */
   toDelete: Alert[];
   toMarkPending: Alert[];
   triggerIdsToCancel: string[];

@@ -2,21 +2,22 @@ import { startWatchers } from '../../../src/services';
 import { buildOffer } from '../../support/builders';
 import { registerCleanup } from '../../support/cleanup';
 import { createTestApp } from '../../support/testApp';
+import {
+  exportBackupJson,
+  restoreBackupJson,
+} from '../archive/support/archiveApp';
 import { createAlertApp } from './support/alertApp';
 import { waitUntilIdle } from './support/process';
 
 /** Restores `app`'s backup on a running fresh install that has cached `offer`. */
 async function restoreOnNewPhone(app, offer) {
-  await app.services.backup.exportBackup();
-  const [file] = app.device.shareSheet.store.getState().sharedFiles;
-  const json = JSON.parse(await file.blob.text());
+  const json = await exportBackupJson(app);
 
   const { device, services } = await createTestApp({ status: 'active' });
   device.notifications.store.setState({ permission: 'granted' });
   registerCleanup(startWatchers(services));
   await services.catalog.storeOffers([offer]);
-  const { backup } = await services.backup.parseBackup(json);
-  await services.backup.restoreBackup(backup);
+  await restoreBackupJson({ services }, json);
   await waitUntilIdle();
   return device.notifications.store.getState();
 }

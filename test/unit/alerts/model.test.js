@@ -7,7 +7,7 @@ const SEQUENCE_COUNT = 2000;
 
 const FIRST_EVENT = { type: 'saveProduct', itemNumber: '1' };
 
-/** The number of SQL statements and notification calls before the process dies. */
+/** The number of SQL statements and notification calls before the process crashes. */
 const crashPointArbitrary = fc.oneof(
   { weight: 2, arbitrary: fc.constant(Infinity) },
   { weight: 1, arbitrary: fc.integer({ min: 4, max: 12 }) },

@@ -8,19 +8,19 @@ export function waitUntilIdle() {
 
 /**
  * Starts the services over `connection` as a process that can be killed between any
- * two SQL statements or notification calls. A dead process's calls never settle.
+ * two SQL statements or notification calls. A killed process's calls never settle.
  */
 export async function startProcess(device, connection) {
   let remainingCallCount = Infinity;
-  let isDead = false;
+  let isTerminated = false;
   let stopWatchers;
   /** The notification id of the last call, if that call posted one. */
   let lastPostedId = null;
 
   function guardCall(call, getPostedId = () => null) {
     return (...args) => {
-      isDead ||= remainingCallCount === 0;
-      if (isDead) {
+      isTerminated ||= remainingCallCount === 0;
+      if (isTerminated) {
         return new Promise(() => {});
       }
       remainingCallCount -= 1;
@@ -65,10 +65,10 @@ export async function startProcess(device, connection) {
     setCrashPoint(callCount) {
       remainingCallCount = callCount;
     },
-    hasCrashed: () => isDead,
+    hasCrashed: () => isTerminated,
     getLastPostedId: () => lastPostedId,
     async killProcess() {
-      isDead = true;
+      isTerminated = true;
       stopWatchers?.();
       // Discards any open transaction. The savepoint makes ROLLBACK valid without one.
       await connection.runStatement('SAVEPOINT killed', []);
