@@ -10,7 +10,7 @@ import {
 } from '../database/alertLog';
 import { selectSavedProducts } from '../database/savedProducts';
 import { getNextMorning } from '../libs/alerts/deliveryTime';
-import { toNotification } from '../libs/alerts/notification';
+import { createNotification } from '../libs/alerts/notification';
 import { planAlerts, type AlertPlan } from '../libs/alerts/planner';
 import { toLocalDate } from '../libs/dates';
 import { getAccessPolicy } from '../libs/entitlement';
@@ -95,14 +95,14 @@ export function createAlertsService({
   }
 
   async function showAlert(alert: Alert): Promise<void> {
-    await notifications.showNotification(toNotification(alert));
+    await notifications.showNotification(createNotification(alert));
     await upsertAlerts(database, [alert], 'shown');
     await usage.incrementCounter('alertsShown');
   }
 
   async function scheduleAlert(alert: Alert): Promise<void> {
     await notifications.scheduleNotification(
-      toNotification(alert),
+      createNotification(alert),
       alert.sentAt,
     );
     await upsertAlerts(database, [alert], 'scheduled');

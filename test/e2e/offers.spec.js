@@ -10,7 +10,7 @@ test('acceptance check 6: after the preview, one match is visible and the rest a
   retailer,
 }) => {
   const validTo = '2027-02-28';
-  retailer.catalog.configure({
+  retailer.catalog.updateConfig({
     offers: [
       buildOffer({ validTo }),
       buildOffer({ itemNumber: '1800200', name: 'Ground Coffee', validTo }),
@@ -72,12 +72,12 @@ test('an oversized response keeps the cache, and Retry replaces it', async ({
   await app.openTab('Offers');
   await expect(app.getByText(PAPER_TOWELS)).toBeVisible();
 
-  retailer.catalog.configure({ behavior: 'oversized' });
+  retailer.catalog.updateConfig({ behavior: 'oversized' });
   await app.setTime('2027-01-07T19:30');
   await expect(app.getByText('too large to be a catalog')).toBeVisible();
   await expect(app.getByText(PAPER_TOWELS)).toBeVisible();
 
-  retailer.catalog.configure({ behavior: 'normal', offers: [buildOffer()] });
+  retailer.catalog.updateConfig({ behavior: 'normal', offers: [buildOffer()] });
   await app.pressButton('Retry');
   await expect(app.getByText('1 offer · updated just now')).toBeVisible();
 });
@@ -91,7 +91,7 @@ test('the catalog refreshes when six hours pass with the app open', async ({
   await app.openHome();
   await app.openTab('Offers');
   await expect(app.getByText('42 offers · updated just now')).toBeVisible();
-  retailer.catalog.configure({ offers: [buildOffer()] });
+  retailer.catalog.updateConfig({ offers: [buildOffer()] });
 
   await page.clock.fastForward('05:30:00');
   await expect(app.getByText('42 offers · updated 5 hours ago')).toBeVisible();
@@ -108,7 +108,7 @@ test.describe('late in the evening', () => {
     page,
     retailer,
   }) => {
-    retailer.catalog.configure({
+    retailer.catalog.updateConfig({
       offers: [
         buildOffer({ validTo: '2027-01-07' }),
         buildOffer({ offerPrice: 1099, validFrom: '2027-01-08' }),

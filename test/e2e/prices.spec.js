@@ -16,7 +16,7 @@ function getHistoryRows(page) {
 }
 
 test.beforeEach(({ retailer }) => {
-  retailer.catalog.configure({ offers: [buildOffer()] });
+  retailer.catalog.updateConfig({ offers: [buildOffer()] });
 });
 
 test('acceptance check 5: a price drop shows its difference, days left and the disclaimer', async ({
@@ -136,7 +136,7 @@ for (const [timezoneId, utcOffset] of [
         { name: 'Ending', date: '2027-03-10', validTo: '2027-03-20' },
         { name: 'Starting', date: '2027-03-10', validFrom: '2027-03-21' },
       ].map((item, index) => ({ ...item, itemNumber: `10000${index}` }));
-      retailer.catalog.configure({
+      retailer.catalog.updateConfig({
         offers: items.map(item =>
           buildOffer({ validTo: '2027-04-30', ...item }),
         ),

@@ -28,7 +28,7 @@ test('acceptance check 8: two refreshes with the same offer fire one notificatio
   await app.pressButton('Save product');
   await expect(page.getByRole('switch')).toBeChecked();
 
-  retailer.catalog.configure({ offers: [buildOffer()] });
+  retailer.catalog.updateConfig({ offers: [buildOffer()] });
   await app.setTime('2027-01-07T19:00');
   await expect(app.getByText('Alerted Jan 7')).toBeVisible();
   await app.setTime('2027-01-08T12:00');
@@ -51,7 +51,7 @@ test('an upcoming offer alerts on its first morning, and the notification opens 
   retailer,
 }) => {
   await openSavedTab({ app, retailer }, [PRODUCT]);
-  retailer.catalog.configure({
+  retailer.catalog.updateConfig({
     offers: [buildOffer({ validFrom: '2027-01-11' })],
   });
   await app.setTime('2027-01-07T19:00');

@@ -35,14 +35,14 @@ function sendAfterDelay(response: Response, body: string) {
   response.on('close', () => clearTimeout(timer));
 }
 
-/** Serves the catalog in both formats. `PUT /control/catalog` calls `configure`. */
+/** Serves the catalog in both formats. `PUT /control/catalog` calls `updateConfig`. */
 export function createFakeCatalog(clock: Clock) {
   const config: Config = { behavior: 'normal', offers: null };
   const requests: { url: string; headers: IncomingHttpHeaders }[] = [];
   const events = new EventEmitter();
   const router = Router();
 
-  function configure(changes: Partial<Config>) {
+  function updateConfig(changes: Partial<Config>) {
     Object.assign(config, configSchema.partial().parse(changes));
   }
 
@@ -78,7 +78,7 @@ export function createFakeCatalog(clock: Clock) {
     renderPayloadPage(createSavingsPageRows(listings)),
   );
   router.put('/control/catalog', (request, response) => {
-    configure(request.body);
+    updateConfig(request.body);
     response.sendStatus(204);
   });
   router.get('/control/catalog', (_request, response) => {
@@ -88,7 +88,7 @@ export function createFakeCatalog(clock: Clock) {
   return {
     router,
     requests,
-    configure,
+    updateConfig,
     waitForRequest: () => once(events, 'request'),
   };
 }

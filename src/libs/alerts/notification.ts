@@ -29,7 +29,7 @@ export function createAlert(
   };
 }
 
-export function toNotification(alert: Alert): LocalNotification {
+export function createNotification(alert: Alert): LocalNotification {
   const { itemNumber, title, body } = alert;
   return { id: getNotificationId(alert), itemNumber, title, body };
 }

@@ -15,7 +15,7 @@ function saveProducts(app, products) {
 
 /** Opens the Saved tab as a subscriber whose catalog has no offer for `products`. */
 export async function openSavedTab({ app, retailer }, products, receipts) {
-  retailer.catalog.configure({ offers: [UNRELATED_OFFER] });
+  retailer.catalog.updateConfig({ offers: [UNRELATED_OFFER] });
   await app.openHome({ receipts, status: 'active' });
   // Waits for the launch refresh, from which the next six hours count.
   await app.evaluateWithServices(({ catalog }) => catalog.refreshCatalog());

@@ -34,7 +34,7 @@ export async function openHousehold({ app, retailer }, status) {
     limit: 1,
     region: 'Pacific Northwest',
   });
-  retailer.catalog.configure({
+  retailer.catalog.updateConfig({
     offers: [regionalOffer, ...createDemoOffers(TODAY)],
   });
   await app.openHome({

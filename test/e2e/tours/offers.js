@@ -40,7 +40,7 @@ export async function tourOffline({ app, retailer, visitState }) {
   await app.setOnline(false);
   await app.setTime('2027-01-09T13:00');
   await visitState('stale-catalog', '2 days ago');
-  retailer.catalog.configure({ behavior: 'serverError' });
+  retailer.catalog.updateConfig({ behavior: 'serverError' });
   await app.setOnline(true);
   await visitState('failed-refresh', 'Retry');
 }

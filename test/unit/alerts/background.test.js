@@ -10,7 +10,7 @@ import { createAlertApp, PRODUCT } from './support/alertApp';
 /** No watchers run, as with the app closed. */
 async function createClosedApp() {
   const app = await createTestAppWithRetailer({ status: 'active' });
-  app.retailer.catalog.configure({ offers: [buildOffer()] });
+  app.retailer.catalog.updateConfig({ offers: [buildOffer()] });
   await app.services.saved.saveProduct(PRODUCT);
   registerBackgroundRefresh(app.device);
   return {
@@ -30,7 +30,7 @@ describe('the background task', () => {
 
   test('posts one alert for an offer listed in two channels', async () => {
     const app = await createClosedApp();
-    app.retailer.catalog.configure({
+    app.retailer.catalog.updateConfig({
       offers: [buildOffer(), buildOffer({ channels: ['online'] })],
     });
     await app.runTask();
@@ -58,7 +58,7 @@ describe('the background task', () => {
   test('checks the cached offers when the request fails', async () => {
     const app = await createClosedApp();
     await app.services.catalog.storeOffers([buildOffer()]);
-    app.retailer.catalog.configure({ behavior: 'serverError' });
+    app.retailer.catalog.updateConfig({ behavior: 'serverError' });
     await app.runTask();
     expect(app.countPosts()).toBe(1);
   });
