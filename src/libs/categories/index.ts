@@ -1,4 +1,7 @@
+import { memoize } from 'es-toolkit';
 import { categorySchema, type Category } from '../../types/category';
+import { analyzeName } from '../glossary/analyzer';
+import { isOfKind } from '../glossary/terms';
 import { getCategoryByName } from './byName';
 
 /** Model-labelled from the goods seen in each department; the retailer publishes no table. */
@@ -28,6 +31,15 @@ const categoriesByDepartment = new Map(
   ),
 );
 
+/** Water and soft drinks share the household department, where a fruit is a drink's flavor. */
+const isDrinkName = memoize((name: string): boolean => {
+  const { head } = analyzeName(name);
+  return (
+    getCategoryByName(name) === 'drinks' ||
+    (head !== null && isOfKind(head.term, ['drink', 'coffee', 'tea', 'fruit']))
+  );
+});
+
 /** The department decides where it is known; otherwise the name does. */
 export function resolveCategory(
   name: string,
@@ -37,8 +49,5 @@ export function resolveCategory(
     return getCategoryByName(name);
   }
   const category = categoriesByDepartment.get(department) ?? 'other';
-  // Water and soft drinks share the household department.
-  return category === 'household' && getCategoryByName(name) === 'drinks'
-    ? 'drinks'
-    : category;
+  return category === 'household' && isDrinkName(name) ? 'drinks' : category;
 }

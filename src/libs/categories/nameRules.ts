@@ -22,9 +22,10 @@ export const CATEGORY_OVERRIDES: CategoryOverride[] = [
     from: ['produce', 'meat', 'deli'],
     to: 'frozen',
   },
+  { words: 'shredded string', from: ['deli'], kinds: ['cheese'], to: 'dairy' },
   { words: 'fresh', from: ['frozen'], kinds: ['seafood'], to: 'meat' },
   {
-    words: 'dried canned pickled powder paste crisp crunch bar pouch jar',
+    words: 'dried canned pickled powder paste crisp crunch bar pouch jar snack',
     from: ['produce', 'meat'],
     to: 'pantry',
   },
@@ -40,7 +41,9 @@ export const CATEGORY_OVERRIDES: CategoryOverride[] = [
     from: ['meat'],
     to: 'deli',
   },
-  { words: 'sparkling diet zero', from: ['produce', 'other'], to: 'drinks' },
+  { words: 'mix powder', from: ['dairy', 'bakery', 'drinks'], to: 'pantry' },
+  { words: 'bite crisp', from: ['bakery'], to: 'pantry' },
+  { words: 'sparkling diet zero', from: ['produce'], to: 'drinks' },
   {
     words: 'mg mcg iu softgel capsule caplet',
     from: ['produce', 'pantry', 'clothing'],
@@ -49,35 +52,39 @@ export const CATEGORY_OVERRIDES: CategoryOverride[] = [
   {
     words: 'gummy',
     from: ['produce', 'pantry'],
-    kinds: ['produce', 'spice'],
+    kinds: ['produce', 'spice', 'vinegar'],
     to: 'health',
   },
   // Receipts print the store brand on frozen and preserved goods, rarely on fresh ones.
   {
     words: 'kirkland',
     from: ['produce', 'meat'],
-    kinds: ['berry', 'broccoli', 'green bean', 'seafood'],
+    kinds: ['berry', 'broccoli', 'green bean', 'pea', 'seafood'],
     to: 'frozen',
   },
   { words: 'kirkland', from: ['produce'], to: 'pantry' },
-  // These words mark food of an unknown kind, most of which is dry grocery.
-  {
-    words:
-      'organic variety gluten keto roasted salted unsalted sweet spicy ' +
-      'crunchy crispy flavor barbecue wheat',
-    from: ['other'],
-    to: 'pantry',
-  },
 ];
 
-/** Sizes that suggest a category when the words leave it open. */
-export const SIZE_PATTERNS: [RegExp, Category][] = [
+/** Sizes, counts and codes that suggest a category when the words leave it open. */
+export const NOTATION_PATTERNS: [RegExp, Category][] = [
+  // A book: "BK:ATLAS".
+  [/^bk:/i, 'home'],
   // A tire: "225/65R17".
   [/\d{3}\/\d\dR/i, 'home'],
-  // A case of cans or bottles: "24/12OZ".
-  [/(12|15|18|24|30|32|35|36|40|48)\s?\/\s?\d/, 'drinks'],
+  // A case of cans or bottles: "24/12OZ", "40/.5L".
+  [/(12|15|18|24|30|32|35|36|40|48)\s?\/\s?\.?\d/, 'drinks'],
   [/1\.75\s?l|750\s?ml/i, 'drinks'],
   [/\d\s?mg|\d{3}\s?ct/i, 'health'],
+  // Wash loads: "146LD".
+  [/\d\d\s?(lds?|wl)\b/i, 'household'],
   [/\b\d%/, 'dairy'],
+  // Bagged produce begins with its weight.
+  [/^\d+\s?(lb|#)/i, 'produce'],
   [/\d\s?(x\s?\d|"|'|ft\b|in\b|qt\b)/i, 'home'],
+  // General merchandise begins with its piece count.
+  [/^\d+\s?p[ck]\b/i, 'home'],
+  // A garment's size after the pack count: "4PK XL".
+  [/\dpk?\s?(s|m|l|xl|xxl|sm|md|lg)$/i, 'clothing'],
+  // A model number alone: "UN55DU7200".
+  [/^[a-z]*\d{2,}[a-z]{1,3}\d[a-z\d-]*$/i, 'electronics'],
 ];

@@ -1,23 +1,13 @@
-import type { Category } from '../../types/category';
 import { MAX_ABBREVIATION_SCORE } from './abbreviation';
+import { mergeCompounds } from './compounds';
 import { convertWordToPhrase } from './expansions';
 import { selectHead } from './head';
 import { matchPhrases, type PhraseMatch } from './phrases';
 import { segmentName } from './segments';
+import { isContradictory } from './terms';
 import { isWithin } from './tokens';
 import type { Expansion, NameAnalysis, TermMatch, TextRange } from './types';
 import { getGlossary } from '.';
-
-const FOOD_CATEGORIES = new Set<Category>([
-  'produce',
-  'meat',
-  'dairy',
-  'bakery',
-  'deli',
-  'frozen',
-  'pantry',
-  'drinks',
-]);
 
 /** The expansions that `phraseMatches` give the segment at `index`. */
 function listPhraseWords(
@@ -37,16 +27,12 @@ function removeContradictions({
   head,
 }: NameAnalysis): NameAnalysis {
   const { termsByKey } = getGlossary();
-  const headCategory = head?.term.category;
 
   function isConsistent({ phrase, confidence }: Expansion): boolean {
     const term = termsByKey.get(phrase.key);
     return (
       confidence > MAX_ABBREVIATION_SCORE ||
-      !headCategory ||
-      !term?.category ||
-      term.role === 'hint' ||
-      FOOD_CATEGORIES.has(term.category) === FOOD_CATEGORIES.has(headCategory)
+      !(term && head && isContradictory(term, head.term))
     );
   }
 
@@ -66,7 +52,7 @@ function removeContradictions({
 /** Resolves a receipt name or a full product name into glossary words and terms. */
 export function analyzeName(name: string): NameAnalysis {
   const { termsByKey } = getGlossary();
-  const segments = segmentName(name);
+  const segments = mergeCompounds(segmentName(name));
   const phraseMatches = matchPhrases(segments);
   const matches: TermMatch[] = [];
 

@@ -1,6 +1,6 @@
 import type { Category } from '../../types/category';
 import { appendValue } from '../multimap';
-import { stemWord, tokenizeText } from './tokens';
+import { isNumeric, stemWord, tokenizeText } from './tokens';
 import type {
   Glossary,
   Phrase,
@@ -15,6 +15,10 @@ interface DataLine {
   label: string | null;
   entries: string[];
 }
+
+const MIN_HINT_LENGTH = 3;
+/** Shorter words of a brand's name, such as "dos", also occur by chance. */
+const MIN_BRAND_WORD_LENGTH = 5;
 
 export function parseDataLines(data: string): DataLine[] {
   return data
@@ -38,7 +42,7 @@ export function createGlossaryCompiler() {
     wordsByStem: new Map(),
     wordsByInitial: new Map(),
     termsByKey: new Map(),
-    phrasesByFirstStem: new Map(),
+    phrasesByStem: new Map(),
     expansionsByAbbreviation: new Map(),
   };
 
@@ -65,11 +69,10 @@ export function createGlossaryCompiler() {
 
   function registerName(term: Term, name: Phrase): void {
     glossary.termsByKey.set(name.key, term);
-    const [firstWord, secondWord] = name.words;
-    if (firstWord && secondWord) {
-      appendValue(glossary.phrasesByFirstStem, firstWord.stem, name);
-    }
     for (const word of name.words) {
+      if (name.words.length > 1) {
+        appendValue(glossary.phrasesByStem, word.stem, name);
+      }
       word.useCount += term.role === 'brand' ? 0 : 1;
     }
   }
@@ -133,9 +136,11 @@ export function createGlossaryCompiler() {
     }
   }
 
-  function canBecomeHint({ stem, spelling }: Word): boolean {
+  function canDeriveTerm({ stem, spelling, useCount }: Word): boolean {
+    const minLength = useCount > 0 ? MIN_HINT_LENGTH : MIN_BRAND_WORD_LENGTH;
     return (
-      /^[a-z]{3}/.test(stem) &&
+      spelling.length >= minLength &&
+      !isNumeric(spelling) &&
       !glossary.termsByKey.has(stem) &&
       ![stem, spelling].some(text =>
         glossary.expansionsByAbbreviation.has(text),
@@ -143,20 +148,34 @@ export function createGlossaryCompiler() {
     );
   }
 
-  /** A word found only in longer names of one category suggests it: "sauvignon", "tikka". */
-  function deriveHints(): void {
-    const categoriesByWord = new Map<Word, (Category | null)[]>();
-    for (const { names, category } of new Set(glossary.termsByKey.values())) {
-      for (const word of names.flatMap(name => name.words)) {
-        if (canBecomeHint(word)) {
-          appendValue(categoriesByWord, word, category);
-        }
+  /**
+   * A word found only in longer names of one category suggests it: "sauvignon".
+   * A word that only begins one brand's name stands for it: "veuve".
+   */
+  function deriveTerms(): void {
+    glossary.phrasesByStem.forEach((phrases, stem) => {
+      const word = glossary.wordsByStem.get(stem);
+      const [term, ...others] = phrases.map(({ key }) =>
+        glossary.termsByKey.get(key),
+      );
+      if (
+        !word ||
+        !term?.category ||
+        !canDeriveTerm(word) ||
+        others.some(other => other?.category !== term.category)
+      ) {
+        return;
       }
-    }
-    categoriesByWord.forEach(([category, ...others], word) => {
-      if (category && others.every(other => other === category)) {
-        internTerm(word.spelling, 'hint', category);
-      }
+      const isBrand =
+        term.role === 'brand' &&
+        others.length === 0 &&
+        term.names[0].words[0] === word;
+      const derivedTerm = internTerm(
+        word.spelling,
+        isBrand ? 'brand' : 'hint',
+        term.category,
+      );
+      derivedTerm.parents = isBrand ? [term] : [];
     });
   }
 
@@ -166,6 +185,6 @@ export function createGlossaryCompiler() {
     markSecondaryUse,
     addSynonyms,
     addAbbreviations,
-    deriveHints,
+    deriveTerms,
   };
 }

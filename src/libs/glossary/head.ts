@@ -1,6 +1,6 @@
 import { maxBy } from 'es-toolkit';
+import { isContradictory, isIngredient, listAncestors } from './terms';
 import type { Term, TermMatch } from './types';
-import { listAncestors } from '.';
 
 const ROLE_WEIGHTS = { product: 1, brand: 0.9, hint: 0.4, descriptor: 0 };
 const INGREDIENT_WEIGHT = 0.7;
@@ -8,20 +8,14 @@ const CONTAINER_WEIGHT = 0.6;
 /** English puts the head noun last: "chicken broth" is broth. */
 const PRECEDING_FACTOR = 0.8;
 const LATER_CLAUSE_FACTOR = 0.5;
+/** For an inferred non-food word beside a certain food, and the reverse. */
+const CONTRADICTED_FACTOR = 0.6;
 const SAME_CATEGORY_BONUS = 0.1;
 const MIN_HEAD_CONFIDENCE = 0.55;
 /** Less certain matches do not affect the choice among the others. */
 const MIN_CONTEXT_CONFIDENCE = 0.75;
 const CERTAIN_CONFIDENCE = 0.9;
 const CLAUSE_BOUNDARY = /[,(]|\b(with|for|in)\b|\bw\//i;
-
-/** Whether `term` is a product that more often describes another: lemon, chicken, honey. */
-export function isIngredient({ role, category, secondaryUse }: Term): boolean {
-  return (
-    role === 'product' &&
-    (secondaryUse === 'flavor' || category === 'produce' || category === 'meat')
-  );
-}
 
 function getTermWeight(term: Term): number {
   if (term.secondaryUse === 'container') {
@@ -63,10 +57,17 @@ function scoreCandidate(
       other.start < firstClauseEnd &&
       isModifier(term, other.term),
   );
+  const isContradicted = others.some(
+    other =>
+      other.confidence > confidence &&
+      other.term.secondaryUse !== 'container' &&
+      isContradictory(other.term, term),
+  );
   const weight = confidence ** 2 * getTermWeight(term);
   return (
     (weight + (siblings.length > 0 ? SAME_CATEGORY_BONUS : 0)) *
     (isPreceding ? PRECEDING_FACTOR : 1) *
+    (isContradicted ? CONTRADICTED_FACTOR : 1) *
     (start > firstClauseEnd ? LATER_CLAUSE_FACTOR : 1)
   );
 }

@@ -11,7 +11,7 @@ import {
   storeBrands,
 } from './data/descriptors';
 import { synonyms } from './data/synonyms';
-import type { Glossary, Term } from './types';
+import type { Glossary } from './types';
 
 /** The data files are string constants, so nothing is parsed until first use. */
 const getCompilation = once(() => {
@@ -29,7 +29,7 @@ const getCompilation = once(() => {
     () => compiler.markSecondaryUse(containers, 'container'),
     () => compiler.addSynonyms(synonyms),
     () => compiler.addAbbreviations(abbreviations),
-    compiler.deriveHints,
+    compiler.deriveTerms,
   ];
   return { glossary: compiler.glossary, pendingSteps };
 });
@@ -49,14 +49,4 @@ export async function preloadGlossary(): Promise<void> {
     pendingSteps.shift()?.();
     await yieldToEventLoop();
   }
-}
-
-/** The parents of `term`, their parents and so on, nearest first. */
-export function listAncestors(term: Term): Term[] {
-  const ancestors = new Set(term.parents);
-  // Set iteration also visits the values added during it.
-  ancestors.forEach(ancestor =>
-    ancestor.parents.forEach(parent => ancestors.add(parent)),
-  );
-  return Array.from(ancestors);
 }

@@ -1,4 +1,4 @@
-import { meanBy } from 'es-toolkit';
+import { mean } from 'es-toolkit';
 import { scoreAbbreviation } from './abbreviation';
 import type { Expansion, Phrase, Segment, Word } from './types';
 import { getGlossary } from '.';
@@ -8,9 +8,23 @@ export interface PhraseMatch extends Expansion {
   firstIndex: number;
 }
 
-/** Words that form a known name confirm each other: this share of the doubt remains. */
-const REMAINING_DOUBT = 0.5;
-const MIN_TRUNCATION_LENGTH = 4;
+/** Words that form a known name confirm each other: this share of the uncertainty remains. */
+const UNCERTAINTY_FACTOR = 0.5;
+
+/** Whether the other words of a name can make `segment` mean `word`: "CAN DRY", "BR CRUMBS". */
+function canAbbreviate(segment: Segment, word: Word, isLast: boolean): boolean {
+  const { text, expansions } = segment;
+  const [best] = expansions;
+  const isPrefix = word.spelling.startsWith(text);
+  // The receipt's column width can cut the last word anywhere.
+  if (isPrefix && isLast) {
+    return true;
+  }
+  if (best?.confidence === 1) {
+    return isPrefix && text.length > 2;
+  }
+  return text.length > 2 || (text.length === 2 && (isPrefix || !best));
+}
 
 function scoreSegment(segment: Segment, word: Word, isLast: boolean): number {
   const { text, expansions } = segment;
@@ -21,15 +35,7 @@ function scoreSegment(segment: Segment, word: Word, isLast: boolean): number {
   if (expansion) {
     return expansion.confidence;
   }
-  // The receipt's column width can cut the last word anywhere.
-  const isTruncated =
-    word.spelling.startsWith(text) &&
-    (isLast || text.length >= MIN_TRUNCATION_LENGTH);
-  const isAbbreviation =
-    expansions.length === 0
-      ? text.length > 1
-      : text.length > 2 && expansions[0]?.confidence !== 1;
-  return isTruncated || isAbbreviation
+  return text[0] === word.spelling[0] && canAbbreviate(segment, word, isLast)
     ? scoreAbbreviation(text, word.spelling)
     : 0;
 }
@@ -39,24 +45,29 @@ function scorePhrase(
   segments: Segment[],
   firstIndex: number,
 ): number {
-  const scores = phrase.words.map((word, offset) => {
-    const index = firstIndex + offset;
+  const scores: number[] = [];
+  for (const word of phrase.words) {
+    const index = firstIndex + scores.length;
     const segment = segments[index];
-    return segment
-      ? scoreSegment(segment, word, index === segments.length - 1)
-      : 0;
-  });
-  return scores.includes(0)
-    ? 0
-    : 1 - REMAINING_DOUBT * meanBy(scores, score => 1 - score);
+    const isLast = index === segments.length - 1;
+    const score = segment ? scoreSegment(segment, word, isLast) : 0;
+    if (score <= 0) {
+      return 0;
+    }
+    scores.push(score);
+  }
+  return 1 - UNCERTAINTY_FACTOR * (1 - mean(scores));
 }
 
+/** The names of which any segment expands to a word. A name can occur once per word. */
 function listCandidates(segments: Segment[]): PhraseMatch[] {
-  const { phrasesByFirstStem } = getGlossary();
+  const { phrasesByStem } = getGlossary();
   const candidates: PhraseMatch[] = [];
-  segments.slice(0, -1).forEach((segment, firstIndex) => {
-    for (const expansion of segment.expansions) {
-      for (const phrase of phrasesByFirstStem.get(expansion.phrase.key) ?? []) {
+  segments.forEach(({ expansions }, index) => {
+    for (const stem of expansions.map(({ phrase }) => phrase.key)) {
+      for (const phrase of phrasesByStem.get(stem) ?? []) {
+        const firstIndex =
+          index - phrase.words.findIndex(word => word.stem === stem);
         const confidence = scorePhrase(phrase, segments, firstIndex);
         if (confidence > 0) {
           candidates.push({ phrase, confidence, firstIndex });
@@ -77,6 +88,7 @@ function isConflicting(first: PhraseMatch, second: PhraseMatch): boolean {
     second.firstIndex < getEndIndex(first);
   // "CHKN BR" stays both chicken breast and chicken broth.
   const isAlternative =
+    first.phrase !== second.phrase &&
     first.firstIndex === second.firstIndex &&
     getEndIndex(first) === getEndIndex(second) &&
     Math.abs(first.confidence - second.confidence) < 0.05;

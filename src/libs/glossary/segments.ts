@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import { findCompoundWord } from './compounds';
 import { expandFragment, scaleConfidence } from './expansions';
 import { isNumeric, tokenizeText } from './tokens';
 import type { Segment } from './types';
@@ -19,6 +20,12 @@ const UNKNOWN_LETTER_COST = 0.5;
 const UNKNOWN_REMAINDER_COST = 0.3;
 /** Applied to the known parts of a word that also has an unknown part. */
 const PARTIAL_SPLIT_FACTOR = 0.75;
+/** The store brand and "organic", which begin many run-together words. */
+const COMMON_PREFIXES = new Set(['ks', 'org']);
+
+export function isReceiptName(name: string): boolean {
+  return name.length <= MAX_RECEIPT_NAME_LENGTH;
+}
 
 /** A short end of `word` may be a word that the receipt's column width cut off. */
 function isTruncatedEnd(text: string, word: string): boolean {
@@ -26,7 +33,10 @@ function isTruncatedEnd(text: string, word: string): boolean {
 }
 
 /** Short parts also occur inside longer words by chance, most of all syllables such as "ca". */
-function getShortPartFactor(text: string): number {
+function getShortPartFactor(text: string, word: string): number {
+  if (text === word || (COMMON_PREFIXES.has(text) && word.startsWith(text))) {
+    return 1;
+  }
   if (text.length <= 2) {
     return /^[^aeiou]{2}$/.test(text) ? 0.7 : 0.4;
   }
@@ -43,7 +53,7 @@ function getPartCost({ text, expansions }: Part, word: string): number {
       (isRemainder ? UNKNOWN_REMAINDER_COST : 0)
     );
   }
-  const factor = text === word ? 1 : getShortPartFactor(text);
+  const factor = getShortPartFactor(text, word);
   return PART_COST + (1 - confidence * factor) * text.length;
 }
 
@@ -76,7 +86,8 @@ const splitWord = memoize((word: string): Part[] => {
   const parts = findCheapestSplit(word);
   const hasUnknownPart = parts.some(
     ({ text, expansions }) =>
-      expansions.length === 0 && !isTruncatedEnd(text, word),
+      (expansions.length === 0 || text.length === 1) &&
+      !isTruncatedEnd(text, word),
   );
   const factor = hasUnknownPart ? PARTIAL_SPLIT_FACTOR : 1;
   return parts.map(({ text, expansions }) => ({
@@ -98,9 +109,13 @@ function splitFullWord(word: string): Part[] {
 }
 
 export function segmentName(name: string): Segment[] {
-  const splitToken =
-    name.length > MAX_RECEIPT_NAME_LENGTH ? splitFullWord : splitWord;
-  return tokenizeText(name).flatMap(token => {
+  const splitToken = isReceiptName(name) ? splitWord : splitFullWord;
+  const tokens = tokenizeText(name);
+  return tokens.flatMap((token, tokenIndex) => {
+    // The second half of a compound stays whole: "CORN STARCH" has no star in it.
+    if (findCompoundWord(tokens[tokenIndex - 1]?.text ?? '', token.text)) {
+      return { ...token, expansions: expandFragment(token.text) };
+    }
     let end = token.start;
     return splitToken(token.text).map(({ text, expansions }, index, parts) => {
       const start = end;

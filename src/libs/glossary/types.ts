@@ -44,8 +44,8 @@ export interface Glossary {
   wordsByStem: Map<string, Word>;
   wordsByInitial: Map<string, Word[]>;
   termsByKey: Map<string, Term>;
-  /** Names of two or more words. */
-  phrasesByFirstStem: Map<string, Phrase[]>;
+  /** Names of two or more words, by the stem of each word. */
+  phrasesByStem: Map<string, Phrase[]>;
   expansionsByAbbreviation: Map<string, Phrase[]>;
 }
 

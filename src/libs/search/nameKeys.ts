@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { getCategoryByName } from '../categories/byName';
-import { listAncestors } from '../glossary';
 import { analyzeName } from '../glossary/analyzer';
+import { listAncestors } from '../glossary/terms';
 import {
   isNumeric,
   isWithin,
@@ -44,9 +44,11 @@ function getHeadIdentity(
   if (!head) {
     return 0;
   }
-  const { category } = head.term;
-  const isFresh = category === 'produce' || category === 'meat';
-  if (isFresh && ![category, 'frozen'].includes(getCategoryByName(name))) {
+  const category = getCategoryByName(name);
+  const hasHeadCategory = matches.some(
+    ({ term, start }) => start === head.start && term.category === category,
+  );
+  if (!hasHeadCategory && category !== 'frozen') {
     return PROCESSED_IDENTITY;
   }
   const kinds = listAncestors(head.term);

@@ -1,8 +1,10 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
+import type { Category } from '../../types/category';
+import { getCategoryByName } from '../categories/byName';
 import { tokenizeText } from '../glossary/tokens';
+import { listFallbacks, type Fallback } from './fallbacks';
 import type { InvertedIndex } from './invertedIndex';
-import { findBroaderKind, isPlainKind } from './kinds';
-import { listQueryVariants, removeDescriptors } from './queryVariants';
+import { listQueryVariants } from './queryVariants';
 import { rankEntries } from './ranking';
 import { scoreEntries } from './scoring';
 import { correctTypo } from './typos';
@@ -28,6 +30,8 @@ interface NameResults<Document> {
 }
 
 const MAX_QUERY_WORD_COUNT = 12;
+/** Each check analyzes a name, and a keystroke has about one frame. */
+const MAX_ELIGIBILITY_CHECK_COUNT = 40;
 
 function searchWords<Document extends NamedDocument>(
   words: string[],
@@ -51,30 +55,23 @@ function searchWords<Document extends NamedDocument>(
   };
 }
 
-function searchBroaderKind<Document extends NamedDocument>(
-  words: string[],
-  index: InvertedIndex<DocumentEntry<Document>>,
-): NameResults<Document> {
-  const kind = findBroaderKind(words);
-  if (!kind) {
-    return { documents: [], matchedKeys: new Set(), fallbackQuery: null };
-  }
-  const [kindName] = kind.names;
-  const { documents, matchedKeys } = searchWords(
-    kindName.words.map(word => word.spelling),
-    index,
-  );
-  const plainDocuments = documents.filter(({ names }) =>
-    names.some(name => isPlainKind(name, kind)),
-  );
-  return {
-    documents: plainDocuments,
-    matchedKeys,
-    fallbackQuery: plainDocuments.length > 0 ? kindName.text : null,
-  };
+/** Puts `category` first, so that "canned peaches" → "peaches" does not begin with fresh ones. */
+function selectFallbackDocuments<Document extends NamedDocument>(
+  documents: Document[],
+  category: Category,
+  { isEligible }: Fallback,
+): Document[] {
+  const sortedDocuments = partition(documents, ({ names }) =>
+    names.some(name => getCategoryByName(name) === category),
+  ).flat();
+  return isEligible
+    ? sortedDocuments
+        .slice(0, MAX_ELIGIBILITY_CHECK_COUNT)
+        .filter(({ names }) => names.some(isEligible))
+    : sortedDocuments;
 }
 
-/** Tries `query` as typed, then without typos, without descriptors, and as a broader kind. */
+/** Tries `query` as typed, then with typos corrected, then each of its fallbacks. */
 export function searchIndex<Document extends NamedDocument>(
   query: string,
   index: InvertedIndex<DocumentEntry<Document>>,
@@ -82,21 +79,31 @@ export function searchIndex<Document extends NamedDocument>(
   const typedWords = tokenizeText(query)
     .slice(0, MAX_QUERY_WORD_COUNT)
     .map(token => token.text);
-  const typedResults = searchWords(typedWords, index);
+  const typedResults = {
+    ...searchWords(typedWords, index),
+    fallbackQuery: null,
+  };
   if (typedResults.documents.length > 0) {
-    return { ...typedResults, fallbackQuery: null };
+    return typedResults;
   }
   const correctedWords = typedWords.map(word =>
     correctTypo(word, index.vocabulary),
   );
-  const productWords = removeDescriptors(correctedWords);
-  for (const words of [correctedWords, productWords]) {
-    const results = isEqual(words, typedWords)
-      ? typedResults
-      : searchWords(words, index);
-    if (results.documents.length > 0) {
-      return { ...results, fallbackQuery: words.join(' ') };
+  const category = getCategoryByName(correctedWords.join(' '));
+  const fallbacks = [
+    { words: correctedWords },
+    ...listFallbacks(correctedWords),
+  ].filter(({ words }) => !isEqual(words, typedWords));
+  for (const fallback of fallbacks) {
+    const results = searchWords(fallback.words, index);
+    const documents = selectFallbackDocuments(
+      results.documents,
+      category,
+      fallback,
+    );
+    if (documents.length > 0) {
+      return { ...results, documents, fallbackQuery: fallback.words.join(' ') };
     }
   }
-  return searchBroaderKind(productWords, index);
+  return typedResults;
 }

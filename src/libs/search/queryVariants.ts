@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import { analyzeName } from '../glossary/analyzer';
-import { isWithin, stemWord, tokenizeText } from '../glossary/tokens';
+import { stemWord } from '../glossary/tokens';
 import type { Vocabulary } from './vocabulary';
 
 const MIN_EXPANSION_CONFIDENCE = 0.8;
@@ -43,20 +43,4 @@ export function listQueryVariants(
     [words, words.flatMap(expandWord), joinCompounds(words, vocabulary)],
     variant => variant.map(stemWord).join(' '),
   );
-}
-
-/** "large organic eggs" → "eggs". Keeps `words` whole if they name no product. */
-export function removeDescriptors(words: string[]): string[] {
-  const query = words.join(' ');
-  const { matches, head } = analyzeName(query);
-  if (!head || head.term.role === 'hint') {
-    return words;
-  }
-  const optionalMatches = matches.filter(
-    ({ term, confidence }) =>
-      confidence === 1 && (term.category === null || term.role === 'hint'),
-  );
-  return tokenizeText(query)
-    .filter(token => !optionalMatches.some(match => isWithin(token, match)))
-    .map(token => token.text);
 }

@@ -1,10 +1,11 @@
-import { groupBy, uniq } from 'es-toolkit';
-import { getGlossary, listAncestors } from '../../../src/libs/glossary';
+import { compact, difference, groupBy, uniq } from 'es-toolkit';
+import { getGlossary } from '../../../src/libs/glossary';
 import { parseDataLines } from '../../../src/libs/glossary/compiler';
 import { dataByCategory } from '../../../src/libs/glossary/data';
 import { abbreviations } from '../../../src/libs/glossary/data/abbreviations';
 import { descriptors } from '../../../src/libs/glossary/data/descriptors';
 import { synonyms } from '../../../src/libs/glossary/data/synonyms';
+import { listAncestors } from '../../../src/libs/glossary/terms';
 import { stemWord, tokenizeText } from '../../../src/libs/glossary/tokens';
 
 const TERM_LISTS = [
@@ -44,6 +45,19 @@ test('no term is defined in two lists', () => {
   const groups = Object.values(groupBy(keys, key => key));
 
   expect(groups.filter(group => group.length > 1)).toEqual([]);
+});
+
+test('a kind that several categories use is an entry of one of them', () => {
+  const entries = TERM_LISTS.flatMap(listEntries);
+  const labels = Object.values(dataByCategory).flatMap(({ products }) =>
+    uniq(compact(parseDataLines(products).map(line => line.label))),
+  );
+
+  const sharedLabels = labels.filter(
+    (label, index) => labels.indexOf(label) !== index,
+  );
+
+  expect(difference(sharedLabels, entries)).toEqual([]);
 });
 
 test('no term is its own ancestor', () => {

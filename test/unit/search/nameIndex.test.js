@@ -20,6 +20,9 @@ describe('matching', () => {
     ['a dropped consonant', 'sparkling', 'SPKLNG'],
     ['run-together words', 'whole milk', 'KSORGWHLEMLK'],
     ['a phrase cut off by the column', 'olive oil', 'KS ORG OLV O'],
+    ['a compound printed as two words', 'cheesecake', 'CHS CAKE'],
+    ['a phrase that starts with two letters', 'sour cream', 'SR CREAM'],
+    ['a phrase that starts with another word', 'canada dry', 'CAN DRY'],
     ['initials', 'boneless', 'B/S THIGH'],
     ['a synonym', 'toilet paper', '**KS BATH**'],
     ['an unfinished synonym', 'toilet pa', '**KS BATH**'],
@@ -76,6 +79,9 @@ describe('a query that matches nothing as typed', () => {
     ['two errors in a long word', 'brocolli', 'BROCCOLI', 'broccoli'],
     ['a descriptor that the name lacks', 'organic lemons', 'LEMONS', 'lemons'],
     ['a brand never bought', 'advil', 'KS IBUPROFEN', 'ibuprofen'],
+    ['a flavor that the name lacks', 'peach yogurt', 'KS YOGURT', 'yogurt'],
+    ['a name without the last word', 'soy milk', 'SOY VANILLA', 'soy'],
+    ['a name without the first word', 'dried mango', 'KS MANGO', 'mango'],
     ['a narrower name', 'bottled water', 'KS WATER', 'water'],
   ])('is rewritten for %s', async (_, query, name, fallbackQuery) => {
     const index = await createIndex([name, 'GARDEN HOSE']);
@@ -96,6 +102,29 @@ describe('a query that matches nothing as typed', () => {
     const index = await createIndex(['DOG FOOD']);
 
     expect(searchIds(index, 'cat food')).toEqual([]);
+  });
+
+  test.each([
+    ['almond milk', 'KS ALMONDS'],
+    ['dried mango', 'MANGOS'],
+    ['sour cream', 'CREAM CHEESE'],
+    ['soy milk', 'SOY SAUCE'],
+  ])('is not shortened from "%s" to find %s', async (query, name) => {
+    const index = await createIndex([name]);
+
+    expect(searchIds(index, query)).toEqual([]);
+  });
+
+  test('keeps an unknown word', async () => {
+    const index = await createIndex(['KS YOGURT']);
+
+    expect(searchIds(index, 'qzxv yogurt')).toEqual([]);
+  });
+
+  test('lists the products of its own category first', async () => {
+    const index = await createIndex([buildDocument('PEARS', 9), 'KS PEARS']);
+
+    expect(searchIds(index, 'canned pears')).toEqual(['KS PEARS', 'PEARS']);
   });
 
   test('is not widened to a kind that shares no word with it', async () => {

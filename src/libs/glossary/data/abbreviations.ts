@@ -7,13 +7,15 @@ export const abbreviations = `
 advanced: adv
 albacore: alb
 all purpose: ap
-almond: alm, almd
+allergy: aller
+almond: alm, almd, almnd
 aluminum: alum
 american: amer
 antibiotic free: abf
 apple: apl, appl
 apple cider vinegar: acv
 arm hammer: ah
+artichoke: arti
 assorted: asst, asstd, ast, astd
 atlantic: atl
 avocado: avo, avoc
@@ -36,25 +38,27 @@ blueberry: blub, blubry, blueb
 bone in: bi
 boneless: bls, bnl, bnls
 boneless skinless: blsl, bnsk, bs
+book: bk
 bottle: btl
 box: bx
-bread: brd
+boxer brief: bb
+bread: bd, brd
 breakfast: bfast, bkfst, brkfst
 breast: brs, brst, bst
 broccoli: broc, brocc
 brown: brn, brwn
-butter: btr, bttr, butr, butt
+butter: bt, btr, bttr, butr, butt
 cabernet: cab
 caesar: ceasar, csr
 cage free: cf
 california: ca, cal, cali
 calvin klein: ck
-caramel: carml, crml
+caramel: carm, carml, crml
 cartridge: crt
 cauliflower: caul, cauli
 chardonnay: chard
-cheddar: chd, chdr, ched, chedd
-cheese: ch, chez, chs, chse, chz
+cheddar: chd, chdd, chdr, ched, chedd
+cheese: ch, cheez, chez, chs, chse, chz
 chicken: chck, chic, chick, chix, chk, chkn, chx, ck, ckn
 chip: chp
 chocolate: cho, choc, choco
@@ -68,11 +72,13 @@ coffee: cfe, cof, coff
 conditioner: cond
 cooked: ckd
 cookie: ckie, cky
+corn: crn
 count: cnt, ct
 cracker: crckr, crk, crkr
-cranberry: cran
+cranberry: cran, crn
 cream: cr, crm
 creamer: crmr
+crispy: crspy
 cucumber: cuc, cuke
 cutting: cut
 dark: dk, drk
@@ -80,21 +86,24 @@ daves killer: dkb
 del monte: dm
 deodorant: deo, deod
 detergent: det, deterg
+dip: dp
 dishwasher: dw
 double: dbl
 dozen: doz, dz
 dressing: drs, drsg
+dried: drd
 drink: drk, drnk
 drumstick: drmstk, drumstix
 eddie bauer: eb
 extra: ex, xtr, xtra
 extra large: xl, xlg, xxl
 extra virgin: ev, xv
-extra virgin olive oil: evoo
+extra virgin olive oil: evo, evoo
 fabric: fab
 fat free: ff
 fillet: flt
-flour: flr
+flavor: flv
+flour: fl, flr
 food: fd
 foster farms: ff
 free range: fr
@@ -106,23 +115,28 @@ fruit: frt
 gallon: gal, gl
 garlic: gar, garl, grlc
 general mills: gm
+gift: gft
 gift card: gc
 gluten free: gf
 grain: grn
 granola: gran, grnla
 grape: grp
+grass fed: gfed
 greek: gk, grk
-green: grn
+green: gre, grn
+grilled: grld
 ground: gnd, gr, grd, grnd
 ground beef: gb
 guacamole: guac
 half and half: hh
 head shoulders: hs
+heart: hrt
 heavy: hvy
 heavy duty: hd
 high efficiency: he
 hillshire: hf
 honey: hny
+hothouse: hh
 ice cream: ic
 italian: ital, itl
 jacket: jckt, jkt
@@ -139,10 +153,13 @@ liquid: liq, lqd
 liter: ltr
 load: ld, lds
 long sleeve: ls
+low sodium: ls
 lowfat: lf
 macaroni: mac
 magnesium: mag, magn
+mandarin: mand
 margarita: marg
+mediterranean: medit
 medium: md, med
 membership: mbr, mbrshp
 men: mn, mns
@@ -150,10 +167,12 @@ mexican: mex
 michelin: mich
 microwave: mw
 milk: mk, mlk
+mission: msn
 mixed: mxd
 monterey: mont
 mountain: mtn
 mozzarella: moz, mozz
+muffin: muf
 multivitamin: multivit, mv
 mushroom: mush, shroom
 natural: nat, ntrl
@@ -164,6 +183,7 @@ natures bounty: nb
 natures domain: nd
 neutrogena: neut, ntg
 new york: ny
+no antibiotics: nae
 nonfat: nf
 olive: olv
 olive oil: oo
@@ -180,25 +200,31 @@ parmesan: parm
 peanut: pnt, pnut
 peanut butter: pb
 pepper: pep, pepp, ppr
+peppermint: pepmnt
 pepperoni: pep, pepp
 philadelphia: phil, philly
 piece: pc, pcs
 pineapple: pina, pnapl
 pinot grigio: pg
 pinot noir: pn
+pistachio: pist
 platinum: plat
 pork: prk
 potato: pot, pto, ptto
+potsticker: ptstkr
 pound: lbs
 powder: pdr, pwd, pwdr
 premium: prem, prm
 prescription: rx
 preserves: pres
+pretzel: prtz, prz
 protein: pro, prot, prtn, ptn
 protein bar: pbar, prbar
+pumpkin: pmpkn, pumpk
 quart: qrt, qt
 quarter: qtr
 queen: qn
+ranch: rnch
 raspberry: rasp, razz
 ravioli: rav
 red: rd
@@ -211,35 +237,41 @@ rotisserie: rot, roti, rotis
 salad: sal, sld
 salami: sal, slmi
 salmon: salm, slmn
-salted: sltd
+salt: slt
+salted: slt, sltd
 sandwich: sand, sndw, sndwch, sndwh
 sauce: sc, sce
-sausage: saus, sausg, ssg
+sausage: saus, sausg, sg, ssg
 sauvignon: sauv
 sauvignon blanc: sb
 seasoning: seas, ssng
 seedless: sdls
-shampoo: shamp, shmp
+shampoo: sh, shamp, shmp
+sharp: shrp
 short sleeve: ss
 shredded: shr, shrd, shred
-shrimp: shrmp
+shrimp: shmp, shrmp, shrp
 signature: sig
 single: sgl, sngl
-skinless: skls, sknls
+skinless: skls, sknls, sl
+slice: slc
 sliced: sl, slc, slcd, sli
 small: sm, sml
 smoked: smk, smkd
+snack: snk, snx
 sparkling: spark, spk, spkl, sprk
 spinach: spin
 spread: spr, sprd
 spring: spr, sprg
+squash: sq
 stainless steel: ss
 starbucks: sbux
 steak: stk
 stick: stix, stk
-strawberry: straw, strawb, strw, strwb
+strawberry: straw, strawb, strw, strwb, stwb
 sugar: sgr, sug
 sugar free: sf
+sweatshirt: swtshrt
 sweet: sw, swt
 tender: tndr
 thigh: thg, thgh
@@ -247,7 +279,7 @@ tissue: tis, tiss
 toilet paper: tp
 tomato: tmto, tom
 tomato on vine: tov
-toothbrush: tb
+toothbrush: tb, tbrush
 toothpaste: tpaste, tpst
 tortilla: tort
 towel: twl
@@ -258,7 +290,7 @@ turmeric: turm
 tylenol: tyl
 ultra: ult
 unleaded: unl
-unsalted: uns, unsltd
+unsalted: uns, unsl, unsltd, us
 unsweetened: unsw, unswt
 vacuum: vac
 vanilla: van, vnl
@@ -278,5 +310,6 @@ whole wheat: ww
 women: wm, wmn, wmns
 yellow: yel, ylw
 yogurt: ygrt, ygt, yog
+youth: yth
 yukon gold: ykn
 `;

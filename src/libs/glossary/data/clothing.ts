@@ -4,37 +4,44 @@ export const clothing: CategoryData = {
   products: `
 clothing: base layer, dress, jacket, leggings, outfit, overalls, pajamas, pants,
   robe, romper, shirt, shorts, skirt, skort, sock, sweater, swimsuit, underwear
-shirt: blouse, button down, dress shirt, flannel, henley, jersey, long sleeve,
-  overshirt, oxford, polo, short sleeve, t shirt, tank top, tunic, v neck
+shirt: blouse, button down, camp shirt, dress shirt, flannel, henley, jersey,
+  long sleeve, overshirt, oxford, polo, rugby shirt, short sleeve, t shirt,
+  tank top, tunic, v neck
 sweater: cardigan, crewneck, half zip, poncho, pullover, quarter zip, shawl,
   sweatshirt, turtleneck
 sweatshirt: full zip, hoodie
 jacket: anorak, blazer, bomber, down jacket, fleece, parka, peacoat, puffer,
   rain jacket, raincoat, shacket, softshell, trench, vest, windbreaker
-pants: ankle pants, capri, cargo pants, chino, corduroy, culotte, dress pants,
-  jeans, jogger, khaki, palazzo, snow pants, sweatpants, wide leg
+pants: ankle pants, bootcut, capri, cargo pants, chino, corduroy, culotte,
+  dress pants, five pocket, jeans, jogger, khaki, palazzo, snow pants,
+  sweatpants, tech pants, wide leg
 leggings: tights, yoga pants
 pajamas: lounge set, loungewear, nightgown, onesie, sleep set, sleeper
 underwear: boxer, boxer brief, boyshort, bra, bralette, brief, camisole,
   hipster, panty, shapewear, sports bra, thong, undershirt
-sock: crew sock, no show, wool sock
-swimsuit: bikini, board shorts, rash guard, swim trunks
+sock: ankle sock, crew sock, no show, quarter sock, wool sock
+swimsuit: bikini, board shorts, cover up, rash guard, swim trunks, tankini
 shoe: boot, cleat, clog, espadrille, flip flop, hiker, loafer, moccasin,
-  rain boot, sandal, slip on, slipper, sneaker, snow boot, water shoe
-hat: ball cap, beanie
+  rain boot, sandal, slide sandal, slip on, slipper, sneaker, snow boot,
+  trail shoe, water shoe
+hat: ball cap, beanie, visor
 belt, bodysuit, costume, coverall, crossbody, glove, handbag, jumpsuit, mitten,
-  scarf, sundress, tracksuit, wallet
+  necktie, scarf, snowsuit, sundress, tracksuit, wallet
 `,
   brands: `
-clothing: 32 degrees, adidas, banana republic, buffalo jeans, calvin klein,
-  carhartt, carters, champion, chaps, columbia, danskin, dkny, eddie bauer,
-  ellen tracy, fila, free country, gap, gerry, gloria vanderbilt, greg norman,
-  haggar, hang ten, hilary radley, hunter boots, hurley, izod, jessica simpson,
-  kenneth cole, lands end, lole, lucky brand, marc new york, matty m, max mia,
-  michael kors, mondetta, nautica, nike, north face, oneill, original penguin,
-  orvis, patagonia, pekkle, perry ellis, puma, quiksilver, ralph lauren, reebok,
-  roxy, speedo, spyder, three dots, tommy bahama, tommy hilfiger, tuff,
-  under armour, unionbay, van heusen, vince camuto, volcom, weatherproof
+clothing: 32 degrees, adidas, andrew marc, anne klein, avalanche,
+  banana republic, birch stone, briggs, brooks brothers, buffalo jeans,
+  calvin klein, carhartt, carters, champion, chaps, character, chaser, columbia,
+  danskin, dkny, eddie bauer, ellen tracy, english laundry, fila, free country,
+  frye, gaiam, gap, gerry, gloria vanderbilt, greg norman, haggar, hang ten,
+  hilary radley, hurley, izod, jachs, jessica simpson, kenneth cole, kensie,
+  lacoste, lands end, legendary outfitters, lole, lucky brand, lukka,
+  marc new york, mario serrani, matty m, max mia, michael kors, mondetta,
+  nautica, nicole miller, nike, north face, oneill, original penguin, orvis,
+  patagonia, pekkle, perry ellis, puma, quiksilver, ralph lauren, reebok, roxy,
+  sage collective, sanctuary, speedo, splendid, spyder, tahari, ted baker,
+  three dots, tommy bahama, tommy hilfiger, tuff, under armour, unionbay,
+  van heusen, vera wang, vince camuto, volcom, voyager, weatherproof, well worn
 jeans: levis, wrangler
 pants: dockers
 shoe: asics, birkenstock, brooks, clarks, cole haan, converse, crocs, keds,

@@ -2,69 +2,86 @@ import type { CategoryData } from '../types';
 
 export const deli: CategoryData = {
   products: `
-meat: bacon, deli meat, hot dog, sausage
-deli meat: black forest ham, bologna, capicola, charcuterie, coppa, corned beef,
-  genoa, ham, iberico, jamon, liverwurst, mortadella, oven roasted turkey,
-  pancetta, pastrami, pate, pepperoni, prosciutto, roast beef, roast turkey,
-  salami, serrano ham, sliced turkey, soppressata, turkey breast
+meat: deli meat, sausage
+deli meat: antipasto, bresaola, calabrese, capicola, charcuterie, coppa,
+  corned beef, finocchiona, genoa, ham, iberico, jamon, liverwurst, mortadella,
+  pancetta, pastrami, pate, pepperoni, pepperoni stick, prosciutto, roast beef,
+  salami, serrano ham, sliced turkey, soppressata, speck, turkey breast
 ham: carver ham, spiral ham
-bacon: canadian bacon, turkey bacon
-hot dog: beef frank, dinner frank, polish sausage
-sausage: andouille, bratwurst, chicken sausage, kielbasa, knockwurst, linguica,
-  smoked sausage, summer sausage
+sausage: andouille, boudin, bratwurst, chicken sausage, hot link, kielbasa,
+  knockwurst, lap cheong, linguica, longanisa, smoked sausage, summer sausage
 cheese: aged cheddar, asiago, bellavitano, blue cheese, brie, burrata,
-  cambozola, camembert, cheese flight, cheese platter, cheese tray, chevre,
-  coastal cheddar, comte, cotija, edam, emmental, feta, fontina,
-  fresh mozzarella, goat cheese, goat log, gorgonzola, gouda, gournay, gruyere,
-  halloumi, manchego, mascarpone, oaxaca, paneer, parmesan, pecorino,
-  queso blanco, queso fresco, raclette, romano, roquefort, stilton, taleggio,
-  wensleydale
+  cambozola, camembert, cheese curd, cheese flight, cheese platter, cheese tray,
+  cheese variety, chevre, coastal cheddar, comte, cotija, edam, emmental,
+  english cheddar, feta, fontina, fresh mozzarella, goat cheese, goat log,
+  gorgonzola, gouda, gournay, gruyere, halloumi, humboldt fog, iberico cheese,
+  irish cheddar, manchego, mascarpone, mimolette, mozzarella, oaxaca, paneer,
+  panela, parmesan, pecorino, port salut, queso blanco, queso fresco, raclette,
+  reserve cheddar, romano, roquefort, saint andre, stilton, taleggio,
+  triple cream, truffle cheese, vintage cheddar, wensleydale
 parmesan: grana padano, parmigiano, reggiano
-dip: artichoke dip, avocado mash, baba ganoush, bruschetta, guacamole, hummus,
-  onion dip, pico de gallo, pimento cheese, queso, spinach dip, tapenade, toum,
-  tzatziki
+dip: artichoke dip, avocado mash, baba ganoush, bruschetta, buffalo dip,
+  garlic dip, garlic spread, guacamole, hummus, jalapeno dip, labneh, muhammara,
+  onion dip, pico de gallo, pimento cheese, queso, seven layer, spinach dip,
+  street corn dip, tapenade, toum, tzatziki
 chicken: chicken skewer, grilled chicken, rotisserie chicken
 salmon: smoked salmon
-pasta: gnocchi, ravioli, tortellini, tortelloni
+pasta: gnocchi, ravioli, tortellini
 pork: carnitas, pulled pork
-prepared meal: barbacoa, beef stew, birria, bulgogi, burnt ends, butter chicken,
-  casserole, chicken alfredo, chicken marsala, chile relleno, curry, fajita,
-  falafel, gratin, gyro, jambalaya, kabob, mashed potato, meatloaf, paella,
-  pastor, poke, quesadilla, quiche, risotto, scalloped potato, shawarma,
-  shepherd pie, shrimp cocktail, stew, street taco, stroganoff, stuffed pepper,
-  sushi, taco, tamale, tikka masala, tinga
-salad: beet salad, broccoli salad, chicken salad, egg salad, greek salad,
-  macaroni salad, pasta salad, potato salad, quinoa salad, seaweed salad,
-  tabbouleh, tuna salad
-sandwich: chicken wrap, pinwheel, roller tray
-soup: bisque, broccoli cheddar, chowder, gumbo, minestrone, tomato basil soup,
-  tortilla soup
+prepared meal: barbacoa, beef broccoli, birria, biryani, braised beef, bulgogi,
+  burnt ends, butter chicken, cabbage roll, casserole, chicken alfredo,
+  chicken curry, chicken fajita, chicken marsala, chicken masala,
+  chicken parmesan, chile relleno, chile verde, coconut curry, curry, fajita,
+  falafel, gratin, gyro, jambalaya, kabob, korma, mashed potato, meatloaf,
+  osso buco, paella, paneer masala, pastor, poke, quesadilla, quiche, risotto,
+  saag, scalloped potato, shawarma, shepherd pie, shrimp cocktail, stew,
+  street taco, stroganoff, stuffed pepper, sushi, taco, tamale, tikka masala,
+  tinga, vindaloo, yakitori
+salad: bean salad, beet salad, broccoli salad, chicken salad, chickpea salad,
+  cobb salad, crab salad, egg salad, grain salad, greek salad, lobster salad,
+  macaroni salad, pasta salad, potato salad, quinoa salad, seafood salad,
+  seaweed salad, shrimp salad, tabbouleh, tuna salad
+sandwich: banh mi, chicken wrap, club sandwich, pinwheel, roller tray
+soup: bisque, broccoli cheddar, chowder, french onion soup, gumbo, lentil soup,
+  minestrone, pozole, tomato basil soup, tomato soup, tortilla soup,
+  wedding soup
 sauce: pesto
-food court: chicken bake, churro, hot dog soda, pepperoni slice, pizza slice,
-  sundae, whole pizza
+food court: chicken bake, churro, hot dog combo, hot dog soda, pepperoni slice,
+  pizza slice, sundae, whole pizza
 dessert: creme brulee, custard, flan, mousse, panna cotta, tiramisu
 salsa: fresh salsa, mango salsa, salsa fresca
 salami: dry salami, italian dry
 fresh mozzarella: bocconcini, ciliegine, marinated mozzarella
-blintz, caviar, ceviche, crab meat, dolma, egg bite, herring, imitation crab,
-  kimchi, party platter, sauerkraut, tempeh, tofu, whitefish
+seafood: octopus
+prosciutto: di parma
+blintz, caviar, ceviche, chapati, crab meat, dessert, dolma, dosa, egg bite,
+  grape leaves, herring, idli, imitation crab, kimchi, lobster spread,
+  party platter, pickled herring, prepared meal, salmon roe, sandwich,
+  sauerkraut, soup, surimi, tempeh, tofu, whitefish
 `,
   brands: `
-cheese: alouette, beechers, belgioioso, boursin, castello, dubliner, emmi,
-  jarlsberg, kaltbach, laura chenel, president, rondele, sartori
-deli meat: applegate, boars head, busseto, citterio, columbus, daniele, dietz,
-  fiorucci, fratelli, hillshire, land o frost, oscar mayer, plainville, volpi
-dip: bitchin, good foods, hannah, la terra fina
+cheese: alouette, auricchio, babybel, beechers, beemster, belgioioso, boursin,
+  cabot, castello, cello, cypress grove, dodoni, dubliner, el mexicano, emmi,
+  ile de france, jarlsberg, kaltbach, laughing cow, laura chenel, locatelli,
+  montchevre, old amsterdam, president, rondele, roth, sartori, zanetti
+deli meat: applegate, boars head, busseto, citterio, columbus, creminelli,
+  daniele, dietz, fiorucci, fratelli, gallo, plainville, true story, veroni,
+  volpi
+dip: bitchin, good foods, hannah, hope foods, ithaca, la terra fina, rojos,
+  stonemill
 guacamole: wholly
-hot dog: ball park, hebrew national, nathans
 hummus: sabra
-prepared meal: bob evans, cuisine solutions, del real, don miguel, kevins,
-  reser, ruprecht, soules, sukhis
+kimchi: jongga
+pickle: grillos
+prepared meal: bob evans, cuisine solutions, deep indian, del real, don miguel,
+  harris ranch, john soules, kevins, mama mancini, pulmuone, reser, ruprecht,
+  saffron road, soules, sukhis
 ravioli: rana
-sausage: aidells, amylu, eckrich, evergood, johnsonville, kiolbassa, premio,
-  teton
+sausage: aidells, amylu, bilinskis, casual gourmet, conecuh, eckrich, evergood,
+  johnsonville, kiolbassa, premio, sabatinos, tarantino, teton
 soup: blount, ivars, panera
-hormel, lunchables
+tofu: house foods, nasoya
+hormel
 `,
   hints: `
 cured, deli, entree, link, meal, platter, skewer, sous vide, uncured

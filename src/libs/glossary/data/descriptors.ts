@@ -57,30 +57,34 @@ after, alpine, amazing, ancient, any, arctic, aroma, authentic, auto, basic,
   well, west, world, year
 action, angel, anti, art, autumn, back, balance, band, barrel, base, bay, beach,
   bear, bee, bell, better, bird, boat, breeze, brush, bubble, camp, canyon, cap,
-  cedar, charm, chef, city, coastal, core, cover, craft, creek, crispy, crown,
-  crunchy, crystal, dash, delight, diamond, drop, duty, earth, end, express,
-  fair, feast, fire, first, flex, forest, frost, fun, gem, gluten, grand, guard,
-  happy, head, health, hill, hunter, joy, keto, lake, land, layer, leaf, level,
-  life, lock, log, lucky, magic, moon, nacho, north, oak, old, organic, park,
-  path, perfect, pine, planet, play, pocket, portion, press, rain, range, ring,
-  roasted, root, royal, salted, scoop, shell, shot, simple, smoke, snap, snow,
-  speed, step, stone, street, sunny, taste, tech, test, time, tip, toast, tower,
-  town, treat, tri, unsalted, variety, velvet, way, wonder, work, young, zone
-bake, blade, board, bomb, cane, charge, clip, cloth, cone, cook, cord, cup,
-  door, dust, eat, essence, fill, finger, fly, globe, go, grab, grip, grow,
-  heal, heavenly, hold, hunk, keep, key, kind, lid, lift, lightly, loop, loose,
-  made, make, mash, match, move, net, off, open, out, own, persian, pin, pit,
-  pour, pull, push, run, seal, see, sip, soak, squeeze, stay, stem, stop,
-  summit, swirl, take, tie, turn, up, use, view, wand, you, your
+  cedar, chef, city, coastal, core, cover, craft, creek, crispy, crown, crunchy,
+  crystal, dash, delight, diamond, drop, duty, earth, end, express, fair, feast,
+  fire, first, flex, forest, frost, fun, gem, gluten, grand, guard, happy, head,
+  health, hill, hunter, joy, keto, lake, land, layer, leaf, level, life, lock,
+  log, lucky, magic, moon, nacho, north, oak, old, organic, park, path, perfect,
+  pine, planet, play, pocket, portion, press, rain, range, ring, roasted, root,
+  royal, salted, scoop, shell, shot, simple, smoke, snap, snow, speed, step,
+  stone, street, sunny, taste, tech, test, time, tip, toast, tower, town, treat,
+  tri, unsalted, variety, velvet, way, wonder, work, young, zone
+alive, bake, baked, blade, board, bomb, cane, charge, clip, cloth, cone, cook,
+  cord, cup, door, dust, eat, essence, extreme, fabulous, famous, fill, finger,
+  fly, freestyle, globe, go, grab, grip, grow, heal, hearty, heavenly, hold,
+  homemade, hunk, inside, juicy, keep, key, kind, lid, lift, lightly, loop,
+  loose, lovers, made, magical, make, mash, match, move, net, off, open, out,
+  outside, own, persian, picnic, pin, pit, pour, pull, push, run, sampler, seal,
+  see, sip, soak, squeeze, stay, stem, stop, summit, swirl, take, tie, tin,
+  turn, twisted, up, use, view, wand, wholesome, you, your
 `;
 
 /** Products that more often name another product's flavor. */
 export const flavors = `
-almond, bacon, butter, caramel, cheddar, cheese, chili, chocolate, churro,
-  cinnamon, cocoa, cookie dough, cream, dark chocolate, fudge, garden, grain,
-  ham, hazelnut, honey, jasmine, kimchi, milk chocolate, oat, olive, parmesan,
-  pecan, pepperoni, protein, ranch, rose, salt, sea salt, sesame, shrimp, sugar,
-  taco, toffee, truffle, vanilla, white chocolate
+almond, bacon, balsamic, butter, cacao, caramel, cashew, cheddar, cheese, chili,
+  chocolate, chocolate chip, churro, cinnamon, cocoa, cookie dough, cream,
+  cream cheese, dark chocolate, dill pickle, fudge, garden, grain, ham,
+  hazelnut, honey, jasmine, kimchi, matcha, milk chocolate, mozzarella, oat,
+  olive, parmesan, peanut, pecan, pepperoni, pistachio, protein, ranch, rose,
+  salt, salted caramel, sea salt, sesame, sharp cheddar, shrimp, sour cream,
+  sriracha, sugar, taco, toffee, truffle, vanilla, walnut, white chocolate
 `;
 
 /** Brands that span every category. */
@@ -89,5 +93,5 @@ export const storeBrands = 'kirkland signature';
 /** Products that more often name another product's form or packaging. */
 export const containers = `
 basket, bed, bowl, bucket, canister, cart, container, crate, grill, mug, pan,
-  plate, pot, rack, sheet, tablet, tote
+  plate, pot, rack, sheet, snack, tablet, tote
 `;
