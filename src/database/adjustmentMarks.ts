@@ -1,5 +1,6 @@
 import type { AdjustmentMark, CandidateKey } from '../types/adjustment';
 import type { SqlExecutor } from '../types/sql';
+import { mergeRows } from './bulkInsert';
 
 export function selectMarks(sql: SqlExecutor): Promise<AdjustmentMark[]> {
   return sql.selectAll(
@@ -11,21 +12,19 @@ export function selectMarks(sql: SqlExecutor): Promise<AdjustmentMark[]> {
 }
 
 /** Keeps any existing mark of the same candidate. Returns the number added. */
-export async function insertMarks(
+export function insertMarks(
   sql: SqlExecutor,
   marks: AdjustmentMark[],
 ): Promise<number> {
-  const inserted = await sql.selectAll(
-    `INSERT OR IGNORE INTO adjustment_marks
-       (receipt_key, item_number, purchase_index, offer_id, status, price, units)
-     SELECT value ->> 'receiptKey', value ->> 'itemNumber',
-       value ->> 'purchaseIndex', value ->> 'offerId', value ->> 'status',
-       value ->> 'price', value ->> 'units'
-     FROM json_each(?)
-     RETURNING offer_id`,
-    [JSON.stringify(marks)],
-  );
-  return inserted.length;
+  return mergeRows(sql, 'adjustment_marks', marks, {
+    receipt_key: mark => mark.receiptKey,
+    item_number: mark => mark.itemNumber,
+    purchase_index: mark => mark.purchaseIndex,
+    offer_id: mark => mark.offerId,
+    status: mark => mark.status,
+    price: mark => mark.price,
+    units: mark => mark.units,
+  });
 }
 
 export function deleteMark(sql: SqlExecutor, key: CandidateKey): Promise<void> {

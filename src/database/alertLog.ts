@@ -7,6 +7,7 @@ import type {
 import type { Offer } from '../types/offer';
 import type { ItemNumber, LocalDate } from '../types/primitives';
 import type { SqlExecutor } from '../types/sql';
+import { mergeRows } from './bulkInsert';
 import { convertRowToOffer, OFFER_COLUMNS, type OfferRow } from './offers';
 
 const COLUMNS = `item_number AS itemNumber, offer_id AS offerId, status,
@@ -51,27 +52,27 @@ export async function selectUnalertedOffers(
 }
 
 /** Never changes an entry that is already `shown`. Returns the number written. */
-export async function upsertAlerts(
+export function upsertAlerts(
   sql: SqlExecutor,
   alerts: Alert[],
   status: AlertStatus,
 ): Promise<number> {
-  if (alerts.length === 0) {
-    return 0;
-  }
-  // `WHERE true` keeps SQLite from parsing ON CONFLICT as a join constraint.
-  const written = await sql.selectAll(
-    `INSERT INTO alert_log (item_number, offer_id, status, sent_at, title, body)
-     SELECT value ->> 'itemNumber', value ->> 'offerId', ?, value ->> 'sentAt',
-       value ->> 'title', value ->> 'body'
-     FROM json_each(?) WHERE true
-     ON CONFLICT DO UPDATE SET status = excluded.status,
-       sent_at = excluded.sent_at, title = excluded.title, body = excluded.body
-     WHERE status <> 'shown'
-     RETURNING offer_id`,
-    [status, JSON.stringify(alerts)],
+  return mergeRows(
+    sql,
+    'alert_log',
+    alerts,
+    {
+      status: () => status,
+      item_number: alert => alert.itemNumber,
+      offer_id: alert => alert.offerId,
+      sent_at: alert => alert.sentAt,
+      title: alert => alert.title,
+      body: alert => alert.body,
+    },
+    `DO UPDATE SET status = excluded.status, sent_at = excluded.sent_at,
+       title = excluded.title, body = excluded.body
+     WHERE status <> 'shown'`,
   );
-  return written.length;
 }
 
 export async function deleteAlerts(

@@ -1,6 +1,7 @@
 import type { Offer } from '../types/offer';
 import type { ItemNumber, LocalDate, Timestamp } from '../types/primitives';
 import type { SqlExecutor } from '../types/sql';
+import { insertRows } from './bulkInsert';
 
 export type OfferRow = Omit<Offer, 'channels'> & { channelsJson: string };
 
@@ -35,18 +36,20 @@ export async function replaceOffers(
   fetchedAt: Timestamp,
 ): Promise<void> {
   await transaction.execute('DELETE FROM offers');
-  await transaction.execute(
-    `INSERT INTO offers (
-       catalog_index, id, item_number, name, channels_json, offer_price,
-       discount, deal_text, unit_limit, valid_from, valid_to, region
-     )
-     SELECT key, value ->> 'id', value ->> 'itemNumber', value ->> 'name',
-       value -> 'channels', value ->> 'offerPrice', value ->> 'discount',
-       value ->> 'dealText', value ->> 'limit', value ->> 'validFrom',
-       value ->> 'validTo', value ->> 'region'
-     FROM json_each(?)`,
-    [JSON.stringify(offers)],
-  );
+  await insertRows(transaction, 'offers', offers, {
+    catalog_index: (_, index) => index,
+    id: offer => offer.id,
+    item_number: offer => offer.itemNumber,
+    name: offer => offer.name,
+    channels_json: offer => offer.channels,
+    offer_price: offer => offer.offerPrice,
+    discount: offer => offer.discount,
+    deal_text: offer => offer.dealText,
+    unit_limit: offer => offer.limit,
+    valid_from: offer => offer.validFrom,
+    valid_to: offer => offer.validTo,
+    region: offer => offer.region,
+  });
   await transaction.execute(
     `INSERT OR IGNORE INTO offer_names (item_number, name)
      SELECT item_number, name FROM offers WHERE item_number IS NOT NULL`,

@@ -2,6 +2,8 @@ import type { Barcode, Symbology } from '../types/barcode';
 import type { ItemNumber } from '../types/primitives';
 import type { ItemLookup, SavedProduct } from '../types/saved';
 import type { SqlExecutor } from '../types/sql';
+import { mergeRows } from './bulkInsert';
+import { createOfferNameQuery } from './itemRecords';
 
 interface SavedProductRow extends Omit<SavedProduct, 'barcode' | 'alertsOn'> {
   symbology: Symbology | null;
@@ -13,7 +15,7 @@ const COLUMNS = `item_number AS itemNumber, name, custom_name AS customName,
   barcode_symbology AS symbology, barcode_value AS value,
   alerts_on AS alertsOn, created_at AS createdAt`;
 
-function toSavedProduct({
+function convertRowToSavedProduct({
   symbology,
   value,
   alertsOn,
@@ -33,7 +35,7 @@ export async function selectSavedProducts(
   const rows = await sql.selectAll<SavedProductRow>(
     `SELECT ${COLUMNS} FROM saved_products ORDER BY created_at DESC, item_number`,
   );
-  return rows.map(toSavedProduct);
+  return rows.map(convertRowToSavedProduct);
 }
 
 export async function selectSavedProduct(
@@ -44,14 +46,15 @@ export async function selectSavedProduct(
     `SELECT ${COLUMNS} FROM saved_products WHERE item_number = ?`,
     [itemNumber],
   );
-  return row && toSavedProduct(row);
+  return row && convertRowToSavedProduct(row);
 }
+
+const OFFER_NAME = createOfferNameQuery('target.item_number');
 
 /** Yields an ItemLookup for each row of a table aliased `target`. */
 const LOOKUP_COLUMNS = `
   coalesce(
-    (SELECT name FROM offer_names WHERE item_number = target.item_number
-     ORDER BY id DESC LIMIT 1),
+    ${OFFER_NAME},
     (SELECT name FROM items WHERE item_number = target.item_number)
   ) AS knownName,
   (SELECT category FROM items WHERE item_number = target.item_number) AS category,
@@ -81,27 +84,25 @@ export async function selectProductsWithLookups(
     [itemNumber],
   );
   return rows.map(({ knownName, category, lastPaid, lastAlertAt, ...row }) => ({
-    product: toSavedProduct(row),
+    product: convertRowToSavedProduct(row),
     lookup: { knownName, category, lastPaid, lastAlertAt },
   }));
 }
 
 /** Leaves products that are already saved unchanged. Returns the number added. */
-export async function insertSavedProducts(
+export function insertSavedProducts(
   sql: SqlExecutor,
   products: SavedProduct[],
 ): Promise<number> {
-  const inserted = await sql.selectAll(
-    `INSERT OR IGNORE INTO saved_products (item_number, name, custom_name,
-       barcode_symbology, barcode_value, alerts_on, created_at)
-     SELECT value ->> 'itemNumber', value ->> 'name', value ->> 'customName',
-       value ->> '$.barcode.symbology', value ->> '$.barcode.value',
-       value ->> 'alertsOn', value ->> 'createdAt'
-     FROM json_each(?)
-     RETURNING item_number`,
-    [JSON.stringify(products)],
-  );
-  return inserted.length;
+  return mergeRows(sql, 'saved_products', products, {
+    item_number: product => product.itemNumber,
+    name: product => product.name,
+    custom_name: product => product.customName,
+    barcode_symbology: product => product.barcode?.symbology,
+    barcode_value: product => product.barcode?.value,
+    alerts_on: product => product.alertsOn,
+    created_at: product => product.createdAt,
+  });
 }
 
 /** Returns the deleted product, or null if it was not saved. */
@@ -113,7 +114,7 @@ export async function deleteSavedProduct(
     `DELETE FROM saved_products WHERE item_number = ? RETURNING ${COLUMNS}`,
     [itemNumber],
   );
-  return row && toSavedProduct(row);
+  return row && convertRowToSavedProduct(row);
 }
 
 export function updateCustomName(

@@ -1,7 +1,7 @@
 import type { FactBatch, NewRecord } from '../../libs/archive/appendPlan';
 import { getReceiptFigures } from '../../libs/receipts/figures';
 import type { SqlExecutor } from '../../types/sql';
-import { insertRows } from './bulkInsert';
+import { insertRows } from '../bulkInsert';
 
 function insertLines(transaction: SqlExecutor, records: NewRecord[]) {
   const rows = records.flatMap(record =>

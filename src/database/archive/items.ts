@@ -9,7 +9,7 @@ import { summarizeItem } from '../../libs/archive/itemSummary';
 import type { ArchiveRecord } from '../../types/archive';
 import type { ItemNumber } from '../../types/primitives';
 import type { SqlExecutor } from '../../types/sql';
-import { insertRows, type ColumnMap } from './bulkInsert';
+import { insertRows, type ColumnMap } from '../bulkInsert';
 import { selectJson, selectRecordsOfItems } from './records';
 
 const itemColumns: ColumnMap<{

@@ -1,6 +1,6 @@
 import type { WarehouseSummary } from '../../types/archive';
 import type { SqlExecutor } from '../../types/sql';
-import { insertRows } from './bulkInsert';
+import { insertRows } from '../bulkInsert';
 
 /** The most recently visited warehouse comes first. */
 export function selectWarehouses(
@@ -13,11 +13,11 @@ export function selectWarehouses(
   );
 }
 
-export function upsertWarehouses(
+export async function upsertWarehouses(
   transaction: SqlExecutor,
   warehouses: WarehouseSummary[],
 ): Promise<void> {
-  return insertRows(
+  await insertRows(
     transaction,
     'warehouses',
     warehouses,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { BackupSection } from '../../types/backupSection';
 import { appearanceSchema, periodSchema } from '../../types/settings';
+import { mergeRows } from '../bulkInsert';
 
 // The catalog URL is excluded: a restored file must not redirect network requests.
 const rowSchema = z.discriminatedUnion('name', [
@@ -16,13 +17,9 @@ export const preferencesSection: BackupSection<z.infer<typeof rowSchema>> = {
       `SELECT name, value_json ->> '$' AS value FROM settings
        WHERE name IN ('appearance', 'period') ORDER BY name`,
     ),
-  async mergeRows(transaction, rows) {
-    const inserted = await transaction.selectAll(
-      `INSERT OR IGNORE INTO settings (name, value_json)
-       SELECT value ->> 'name', value -> 'value' FROM json_each(?)
-       RETURNING name`,
-      [JSON.stringify(rows)],
-    );
-    return inserted.length;
-  },
+  mergeRows: (transaction, rows) =>
+    mergeRows(transaction, 'settings', rows, {
+      name: row => row.name,
+      value_json: row => JSON.stringify(row.value),
+    }),
 };
