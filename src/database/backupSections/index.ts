@@ -2,6 +2,7 @@ import type { BackupSection } from '../../types/backupSection';
 import type { Topic } from '../../types/events';
 import { adjustmentMarksSection } from './adjustmentMarks';
 import { alertLogSection } from './alertLog';
+import { offerNamesSection } from './offerNames';
 import { preferencesSection } from './preferences';
 import { savedProductsSection } from './savedProducts';
 
@@ -10,6 +11,7 @@ export const backupSections: readonly BackupSection[] = [
   savedProductsSection,
   alertLogSection,
   adjustmentMarksSection,
+  offerNamesSection,
   preferencesSection,
 ];
 
@@ -17,6 +19,7 @@ export const backupSections: readonly BackupSection[] = [
 export const backupTopics: readonly Topic[] = [
   'adjustmentMarks',
   'alertLog',
+  'catalog',
   'saved',
   'settings',
 ];
