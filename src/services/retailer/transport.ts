@@ -60,16 +60,23 @@ export function createTransport({
   }
 
   async function postOnce({ url, headers, body }: PostRequest) {
-    const client = createHttpClient({
-      userAgent: buildSettings.userAgent,
-      timeoutMs: getSettings().timing.timeoutMs,
-    });
-    const response = await client.post<unknown>(url, body, {
-      headers,
-      adapter: selectAdapter(),
-      maxRedirects: 0,
-    });
-    return response.data;
+    const { timeoutMs } = getSettings().timing;
+    const { userAgent } = buildSettings;
+    const client = createHttpClient({ userAgent, timeoutMs });
+    // On iOS, `timeoutMs` alone limits only the pause between two packets.
+    const controller = new AbortController();
+    const deadline = setTimeout(() => controller.abort(), timeoutMs);
+    try {
+      const response = await client.post<unknown>(url, body, {
+        headers,
+        adapter: selectAdapter(),
+        maxRedirects: 0,
+        signal: controller.signal,
+      });
+      return response.data;
+    } finally {
+      clearTimeout(deadline);
+    }
   }
 
   /**
