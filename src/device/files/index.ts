@@ -1,6 +1,7 @@
 import { appendFile, read, readFile, stat } from '@dr.pogodin/react-native-fs';
 import { noop } from 'es-toolkit';
 import type { FileHandle, Files } from '../../types/device/files';
+import { encodeBase64 } from './base64';
 import {
   createCacheFile,
   deleteCacheFile,
@@ -35,6 +36,11 @@ async function readBase64(file: FileHandle, byteCount = Infinity) {
     : readFile(file.uri, 'base64');
 }
 
+/** The 'utf8' option would encode each byte in JavaScript. */
+async function appendText(file: FileHandle, text: string): Promise<void> {
+  await appendFile(file.uri, encodeBase64(text), 'base64');
+}
+
 export function createFiles(): Files {
   // The next launch repeats a failed cleanup.
   deleteStaleCacheFiles().catch(noop);
@@ -45,7 +51,7 @@ export function createFiles(): Files {
     readText,
     readBase64,
     createTemporaryFile: createCacheFile,
-    appendText: (file, text) => appendFile(file.uri, text, 'utf8'),
+    appendText,
     releaseFile: deleteCacheFile,
   };
 }
