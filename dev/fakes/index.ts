@@ -17,6 +17,7 @@ import {
   createFakeBrightness,
   createFakeConnectivity,
   createFakeLinks,
+  createFakeSystemUi,
 } from './system';
 
 const DEFAULT_BUILD_SETTINGS: BuildSettings = {
@@ -51,5 +52,6 @@ export function createFakes(
     secureStore: createFakeSecureStore(),
     shareSheet: createFakeShareSheet(files),
     splashScreen: { hideSplashScreen: async () => {} },
+    systemUi: createFakeSystemUi(),
   };
 }

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { createEmitter } from '../../src/libs/emitter';
+import type { Appearance } from '../../src/types/settings';
 
 export function createFakeAppLifecycle() {
   const emitter = createEmitter<'foreground' | 'background'>();
@@ -44,4 +45,14 @@ export function createFakeLinks() {
     store.setState(state => ({ openedUrls: [...state.openedUrls, url] }));
   }
   return { store, openUrl, openAppSettings: () => openUrl('app-settings:') };
+}
+
+export function createFakeSystemUi() {
+  const store = createStore<{ appearance: Appearance }>(() => ({
+    appearance: 'system',
+  }));
+  return {
+    store,
+    setAppearance: (appearance: Appearance) => store.setState({ appearance }),
+  };
 }

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
+import { useDevice } from '../hooks/useDevice';
 import { ColorSchemeContext } from '../hooks/useTheme';
 import { colorsByScheme } from '../libs/theme/colors';
 import type { Appearance } from '../types/settings';
@@ -11,6 +12,11 @@ interface Props {
 }
 
 export function ThemeProvider({ appearance, children }: Props) {
+  const { systemUi } = useDevice();
+  useEffect(() => {
+    systemUi.setAppearance(appearance);
+  }, [systemUi, appearance]);
+
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'system' ? systemScheme : appearance;
   const backgroundColor = colorsByScheme[scheme].background;

@@ -19,6 +19,7 @@ import { shareSheet } from './shareSheet';
 import { signIn } from './signIn';
 import { splashScreen } from './splashScreen';
 import { sqlite } from './sqlite';
+import { systemUi } from './systemUi';
 
 /** Call once, at the top level of an entry file: a background launch mounts no view. */
 export function createDevice(): Device {
@@ -47,5 +48,6 @@ export function createDevice(): Device {
     signIn,
     splashScreen,
     sqlite,
+    systemUi,
   };
 }

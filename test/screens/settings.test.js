@@ -25,6 +25,16 @@ test('choosing Dark changes the theme', async () => {
   );
 });
 
+test('choosing Dark also applies to the system UI', async () => {
+  const { device } = await openSettings();
+
+  await selectOption('Dark');
+
+  await waitFor(() =>
+    expect(device.systemUi.store.getState().appearance).toBe('dark'),
+  );
+});
+
 test("Manage subscription opens the store's page", async () => {
   const { device } = await openSettings({ status: 'active' });
 

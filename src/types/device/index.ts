@@ -15,6 +15,7 @@ import type {
   IdGenerator,
   Links,
   SplashScreen,
+  SystemUi,
 } from './system';
 
 /** Everything the app needs from the platform. An entry point supplies it. */
@@ -38,4 +39,5 @@ export interface Device {
   signIn: SignIn;
   splashScreen: SplashScreen;
   sqlite: SqliteDriver;
+  systemUi: SystemUi;
 }

@@ -1,4 +1,5 @@
 import type { Timestamp, Unsubscribe } from '../primitives';
+import type { Appearance } from '../settings';
 
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
@@ -42,4 +43,9 @@ export interface Links {
 
 export interface SplashScreen {
   hideSplashScreen(): Promise<void>;
+}
+
+/** What the system draws over the app: keyboard, sheets and navigation bar. */
+export interface SystemUi {
+  setAppearance(appearance: Appearance): void;
 }
