@@ -56,7 +56,7 @@ describe('the request', () => {
   test('its offers replace the cached ones', async () => {
     const { device, catalog, server, getCachedOffers } =
       await createRefreshedApp();
-    server.configure({ offers: [buildOffer({ itemNumber: '7' })] });
+    server.updateConfig({ offers: [buildOffer({ itemNumber: '7' })] });
     device.clock.advanceTime(SIX_HOURS_MS);
 
     await catalog.refreshCatalog();
@@ -91,7 +91,7 @@ describe('the six-hour limit', () => {
 
   test('a failed request counts', async () => {
     const { catalog, server } = await createApp();
-    server.configure({ behavior: 'serverError' });
+    server.updateConfig({ behavior: 'serverError' });
 
     await catalog.refreshCatalog();
     await catalog.refreshCatalog();
@@ -101,7 +101,7 @@ describe('the six-hour limit', () => {
 
   test('a request interrupted by a restart counts as a failure', async () => {
     const { device, catalog, server } = await createApp();
-    server.configure({ behavior: 'timeout' });
+    server.updateConfig({ behavior: 'timeout' });
     catalog.refreshCatalog();
     await server.waitForRequest();
 
@@ -140,7 +140,7 @@ describe('the six-hour limit', () => {
     'concurrent calls of %s share one request',
     async method => {
       const { catalog, server } = await createApp();
-      server.configure({ behavior: 'serverError' });
+      server.updateConfig({ behavior: 'serverError' });
 
       await Promise.all([catalog[method](), catalog[method]()]);
 
@@ -150,9 +150,9 @@ describe('the six-hour limit', () => {
 
   test('Retry after a failure requests at once', async () => {
     const { catalog, server } = await createApp();
-    server.configure({ behavior: 'refused' });
+    server.updateConfig({ behavior: 'refused' });
     await catalog.refreshCatalog();
-    server.configure({ behavior: 'normal' });
+    server.updateConfig({ behavior: 'normal' });
 
     await catalog.retryRefresh();
 
@@ -184,7 +184,7 @@ describe('a bad response', () => {
       await createRefreshedApp();
     const cachedOffers = await getCachedOffers();
     const fetchedAt = device.clock.getTime();
-    server.configure({ behavior });
+    server.updateConfig({ behavior });
     device.clock.advanceTime(SIX_HOURS_MS);
 
     await catalog.refreshCatalog();
@@ -195,7 +195,7 @@ describe('a bad response', () => {
 
   test('a server that never answers times out', async () => {
     const { catalog, server } = await createApp();
-    server.configure({ behavior: 'timeout' });
+    server.updateConfig({ behavior: 'timeout' });
     jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
     registerCleanup(() => jest.useRealTimers());
 
