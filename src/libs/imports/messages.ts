@@ -25,7 +25,7 @@ export const failureMessages: Record<
       "Copy the text with your phone's camera or photos app and paste it here, or print the receipt to PDF from the retailer's website.",
   },
   noTotal: {
-    cause: 'The receipt stops before its total.',
+    cause: "The receipt's total is missing or can't be read.",
     advice: 'Include all of it, from the first item down to the total.',
   },
   onlineOrder: {

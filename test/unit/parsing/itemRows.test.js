@@ -238,6 +238,16 @@ describe('cells on separate rows', () => {
     ).toMatchObject([{ itemNumber: '444444' }]);
   });
 
+  test('of an unparsed column are kept in the source text', () => {
+    const receipt = parseRows(
+      ...'111111 RICE;222222 TEA;333333 SALT;1.00;2.00;444444 OIL 4.00;TOTAL 10.00'.split(
+        ';',
+      ),
+    );
+
+    expect(receipt.sourceText).toContain('111111 RICE');
+  });
+
   test('give a fee whose name is centered on its row', () => {
     expect(
       parseSaleLines(

@@ -5,7 +5,7 @@ import { resolveIdentity } from './identity';
 import { buildLines } from './lines';
 import { hasStreetAddress } from './personalDetails';
 import { isTotalRow, type Row } from './rows';
-import { buildSourceText } from './sourceText';
+import { buildSourceText, isItemFragment } from './sourceText';
 import { resolveTotals } from './totals';
 
 /** Drops a title above the header, which may look like an item: `Dec 2026 $104.07`. */
@@ -22,11 +22,15 @@ function dropTitleRows(rows: Row[]): Row[] {
   return hasHeaderAboveItems ? rowsFromHeader : rows;
 }
 
-/** The item table runs from the first row with an amount to the total below it. */
+function canStartTable(row: Row): boolean {
+  return row.type === 'itemLabel'
+    ? isItemFragment(row.text)
+    : ['item', 'quantity', 'textWithAmount'].includes(row.type);
+}
+
+/** The item table runs from the first row that looks like an item to the total below it. */
 function splitAtTable(rows: Row[]) {
-  const startIndex = rows.findIndex(row =>
-    ['item', 'quantity', 'textWithAmount'].includes(row.type),
-  );
+  const startIndex = rows.findIndex(canStartTable);
   if (startIndex === -1) {
     return { tableRows: [], trailingRows: [] };
   }

@@ -9,7 +9,7 @@ import type { Row } from './rows';
 /** Part of an amount, or a leading number too long for a street address. */
 const ITEM_EVIDENCE = /\d[.,]\d(?!\d\d)|^(?:[a-z] )?\d{6,8}\b/i;
 
-function isItemFragment(text: string): boolean {
+export function isItemFragment(text: string): boolean {
   return (
     ITEM_EVIDENCE.test(text) &&
     !hasStreetAddress(text) &&
