@@ -1,4 +1,4 @@
-import { mapValues, noop } from 'es-toolkit';
+import { mapValues, noop, zipWith } from 'es-toolkit';
 import { selectEntriesAfter } from '../database/archive/records';
 import { backupSections, backupTopics } from '../database/backupSections';
 import { forEachPage } from '../database/paging';
@@ -9,7 +9,7 @@ import {
   serializeBackupReceipts,
   validateBackup,
 } from '../libs/backup/format';
-import type { AppendOptions } from '../types/archive';
+import type { AppendOptions, AppendResult } from '../types/archive';
 import type {
   Backup,
   BackupParseResult,
@@ -49,11 +49,26 @@ async function exportSections(sql: SqlExecutor) {
   return rowsBySection;
 }
 
-async function mergeSections(transaction: SqlExecutor, backup: Backup) {
+async function mergeSections(
+  transaction: SqlExecutor,
+  backup: Backup,
+  results: AppendResult[],
+) {
+  const receiptIdsByKey = new Map(
+    zipWith(
+      backup.receipts,
+      results,
+      ({ key }, { receiptId }) => [key, receiptId] as const,
+    ),
+  );
   const counts: SectionCounts = {};
   for (const section of backupSections) {
     const rows = backup.rowsBySection[section.name] ?? [];
-    counts[section.name] = await section.mergeRows(transaction, rows);
+    counts[section.name] = await section.mergeRows(
+      transaction,
+      rows,
+      receiptIdsByKey,
+    );
   }
   return counts;
 }
@@ -103,7 +118,7 @@ export function createBackupService({
       return { addedCount, duplicateCount, sectionCounts: {} };
     }
     const sectionCounts = await database.runTransaction(transaction =>
-      mergeSections(transaction, backup),
+      mergeSections(transaction, backup, results),
     );
     backupTopics.forEach(topic => events.publish(topic));
     return { addedCount, duplicateCount, sectionCounts };

@@ -7,11 +7,14 @@ import {
 } from '../../support/purchases';
 import { restartServices } from '../../support/testApp';
 import {
+  exportBackupJson,
+  restoreBackupJson,
+} from '../archive/support/archiveApp';
+import {
   createSeededApp,
   getAmounts,
   getDateAndUnits,
   getDetails,
-  importFile,
 } from './support';
 
 const DEEPER_OFFER = buildOffer({ id: 'deeper', offerPrice: 999 });
@@ -65,12 +68,26 @@ test('a mark survives a restart', async () => {
 });
 
 test('a mark travels in a backup to another phone', async () => {
-  const { device, services } = await createMarkedApp('received');
-  await services.backup.exportBackup();
-  const [backupFile] = device.shareSheet.store.getState().sharedFiles;
+  const backup = await exportBackupJson(await createMarkedApp('received'));
   const otherApp = await createSeededApp([], [buildOffer()]);
 
-  await importFile(otherApp, backupFile.name, backupFile.blob);
+  await restoreBackupJson(otherApp, backup);
+
+  expect(await getDetails(otherApp.services)).toMatchObject({
+    candidates: [],
+    markedCandidates: [{ markStatus: 'received' }],
+  });
+});
+
+test('a restored mark attaches to a receipt stored under another key', async () => {
+  const backup = await exportBackupJson(await createMarkedApp('received'));
+  const pastedCopy = {
+    ...buildPurchase('2026-12-28'),
+    transactionNumber: null,
+  };
+  const otherApp = await createSeededApp([pastedCopy], [buildOffer()]);
+
+  await restoreBackupJson(otherApp, backup);
 
   expect(await getDetails(otherApp.services)).toMatchObject({
     candidates: [],
