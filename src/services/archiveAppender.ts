@@ -2,6 +2,7 @@ import { chunk, uniqBy } from 'es-toolkit';
 import { selectDuplicateCandidates } from '../database/archive/records';
 import { createArchiveWriter } from '../database/archive/writer';
 import { checkDuplicates, countAdded } from '../libs/archive/appendPlan';
+import { preloadGlossary } from '../libs/glossary';
 import { createReceiptKey } from '../libs/receipts/key';
 import { yieldToEventLoop } from '../libs/scheduling';
 import { normalizeNumber } from '../libs/text';
@@ -92,6 +93,8 @@ export function createArchiveAppender({
       return results;
     }
 
+    // Categorizing the first item would otherwise compile it in one long task.
+    await preloadGlossary();
     const committed: AppendResult[] = [];
     const allBatches = chunk(inputs, RECEIPTS_PER_BATCH);
     try {

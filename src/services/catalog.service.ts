@@ -37,8 +37,6 @@ interface Dependencies {
 /** A `manual` request may repeat a failed one within the refresh interval. */
 type Trigger = 'automatic' | 'manual';
 
-export type CatalogService = ReturnType<typeof createCatalogService>;
-
 export function createCatalogService({
   buildSettings,
   calendar,

@@ -1,4 +1,5 @@
 import { noop, sumBy } from 'es-toolkit';
+import { countAdded } from '../libs/archive/appendPlan';
 import {
   createFileReview,
   isCompleteReceipt,
@@ -25,8 +26,6 @@ interface ReviewOptions extends AppendOptions {
   /** An unconfirmed review that the files are added to. */
   previousReview?: ImportReview;
 }
-
-export type ImportsService = ReturnType<typeof createImportsService>;
 
 function countProcessed(results: RestoreResult[]): number {
   return sumBy(results, result => result.addedCount + result.duplicateCount);
@@ -111,8 +110,7 @@ export function createImportsService({
 
     const processedCount = countProcessed(restores) + appends.length;
     const addedCount =
-      sumBy(restores, result => result.addedCount) +
-      appends.filter(result => result.status === 'added').length;
+      sumBy(restores, result => result.addedCount) + countAdded(appends);
     return {
       addedCount,
       duplicateCount: processedCount - addedCount,

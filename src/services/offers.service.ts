@@ -1,6 +1,7 @@
 import { selectOfferedItems } from '../database/matches';
 import { selectOffers } from '../database/offers';
 import { getCategoryByName } from '../libs/categories/byName';
+import { preloadGlossary } from '../libs/glossary';
 import type { MatchableItem } from '../types/match';
 import {
   channelSchema,
@@ -45,6 +46,7 @@ export function createOffersService({
     const [allOffers, items] = await Promise.all([
       selectOffers(database, calendar.getToday()),
       listVisibleItems(hasPlus),
+      preloadGlossary(),
     ]);
     const itemsByNumber = new Map<string | null, MatchableItem>(
       items.map(item => [item.itemNumber, item]),

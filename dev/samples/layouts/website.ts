@@ -8,12 +8,7 @@ import {
   type SampleReceipt,
 } from '../sampleReceipt';
 
-export type TableRow = [
-  letter: string,
-  number: string,
-  name: string,
-  amount: string,
-];
+type TableRow = [letter: string, number: string, name: string, amount: string];
 
 function createItemRows(line: SampleLine): TableRow[] {
   const amount = formatPrintedAmount(line.lineTotal);

@@ -136,10 +136,7 @@ function createCandidate(claim: Claim, today: LocalDate): AdjustmentCandidate {
 }
 
 /** The difference on all units; zero where it is unknown. */
-export function getTotalDifference({
-  difference,
-  units,
-}: AdjustmentCandidate): Cents {
+function getTotalDifference({ difference, units }: AdjustmentCandidate): Cents {
   return Math.round((difference ?? 0) * units);
 }
 

@@ -9,8 +9,9 @@ import {
   summarizeReview,
 } from '../../../src/libs/imports/review';
 import { buildReceipt } from '../../support/builders';
-import { createTestApp } from '../../support/testApp';
 import { readSample } from '../../support/samples';
+import { createTestApp } from '../../support/testApp';
+import { getLastSharedFile } from '../archive/support/archiveApp';
 
 const { smallShop } = createSampleReceipts('2027-01-07');
 const SMALL_SHOP_DETAILS = { purchaseDate: smallShop.date, warehouseId: '901' };
@@ -231,8 +232,7 @@ describe('confirming', () => {
       name: 'MILK',
     });
     await otherPhone.services.backup.exportBackup();
-    const [{ name, blob }] =
-      otherPhone.device.shareSheet.store.getState().sharedFiles;
+    const { name, blob } = getLastSharedFile(otherPhone);
     const review = await imports.reviewFiles([
       ...addSamples('typed.txt'),
       files.addFile(name, blob),
