@@ -72,6 +72,10 @@ export interface Purchase {
   lineTotal: Cents;
   /** All units, after coupons and before refunds. */
   paidTotal: Cents;
+  /** The item's coupons on the receipt. A printed row that covers several units counts once. */
+  couponCount: number;
   returnedQuantity: number;
+  /** The coupons that were charged back with returned units. */
+  reversedCouponTotal: Cents;
   refunds: Refund[];
 }

@@ -10,6 +10,7 @@ import type { ArchiveRecord } from '../../types/archive';
 import type { ItemNumber } from '../../types/primitives';
 import type { SqlExecutor } from '../../types/sql';
 import { insertRows, type ColumnMap } from '../bulkInsert';
+import { applySlipsToLastPaid } from './lastPaid';
 import { selectJson, selectRecordsOfItems } from './records';
 
 const itemColumns: ColumnMap<{
@@ -92,10 +93,15 @@ export function createItemWriter(transaction: SqlExecutor) {
 
   /** A fact revises a receipt that is already aggregated, so its items are rebuilt. */
   async function writeItems(): Promise<void> {
+    const revisedNumbers = listItemNumbers(revisedRecords);
     await upsertItems(transaction, aggregates);
-    if (revisedRecords.length > 0) {
-      await rebuildItems(transaction, listItemNumbers(revisedRecords));
+    if (revisedNumbers.length > 0) {
+      await rebuildItems(transaction, revisedNumbers);
     }
+    await applySlipsToLastPaid(transaction, [
+      ...aggregates.keys(),
+      ...revisedNumbers,
+    ]);
   }
 
   return { addPlan, writeItems };

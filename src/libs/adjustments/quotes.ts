@@ -65,12 +65,27 @@ function listCheckReasons(
   return conditions.filter(([, isMet]) => isMet).map(([reason]) => reason);
 }
 
+/**
+ * A reduction of exactly N times the offer's saving means that N units got the
+ * offer, unless it is the sum of more than N smaller coupons.
+ */
+function countDiscountedUnits(purchase: Purchase, now: Cents): number {
+  const saving = purchase.unitPrice - now;
+  const couponTotal = purchase.lineTotal - purchase.paidTotal;
+  const refundTotal = sumBy(purchase.refunds, refund => refund.amount);
+  if (refundTotal === 0 && couponTotal < purchase.couponCount * saving) {
+    return 0;
+  }
+  const reduction = couponTotal - purchase.reversedCouponTotal + refundTotal;
+  return inferQuantity(reduction, saving) ?? 0;
+}
+
 function countUnits(
   { purchase, offer }: Pairing,
   paid: Cents,
   now: Cents | null,
 ): Pick<Quote, 'discountedUnits' | 'claimableUnits'> {
-  const { receipt, refunds, lineTotal, paidTotal, unitPrice } = purchase;
+  const { receipt, refunds } = purchase;
   const keptUnits = countKeptUnits(purchase);
   const hasSlip = refunds.some(refund => refund.date >= offer.validFrom);
   const isDuringOffer = hasSlip || receipt.purchaseDate >= offer.validFrom;
@@ -84,12 +99,9 @@ function countUnits(
   if (now === null || !isDuringOffer) {
     return { discountedUnits: 0, claimableUnits: keptUnits };
   }
-  // A reduction of exactly N times the offer's saving means that N units got it.
-  const reduction =
-    lineTotal - paidTotal + sumBy(refunds, refund => refund.amount);
   const discountedUnits = Math.min(
     keptUnits,
-    inferQuantity(reduction, unitPrice - now) ?? 0,
+    countDiscountedUnits(purchase, now),
   );
   return { discountedUnits, claimableUnits: keptUnits - discountedUnits };
 }

@@ -9,6 +9,7 @@ import type {
 import type { Rate } from '../../types/receipt';
 import { listPaidLines, type PaidLine } from '../receipts/paid';
 import { inferQuantity } from '../receipts/quantities';
+import { removeVoidedUnits } from '../receipts/voids';
 import {
   hasUncertainQuantities,
   isBetterName,
@@ -153,7 +154,9 @@ function resolveQuantity(record: ArchiveRecord, paid: PaidLine): number | null {
   }
   const quantities = record.itemFacts
     .filter(fact => fact.itemNumber === paid.line.itemNumber)
-    .map(fact => fact.unitPrice && inferQuantity(paid.lineTotal, fact.unitPrice));
+    .map(
+      fact => fact.unitPrice && inferQuantity(paid.lineTotal, fact.unitPrice),
+    );
   return minBy(compact(quantities), identity) ?? null;
 }
 
@@ -176,7 +179,7 @@ export function aggregateRecord(
   }
 
   const purchasedItems = new Set<ItemAggregate>();
-  for (const paid of listPaidLines(record.lines)) {
+  for (const paid of listPaidLines(removeVoidedUnits(record.lines))) {
     const item = getItem(paid.line);
     item.netAmount += paid.lineTotal;
     addUnitPrice(item, paid.line.unitPrice);

@@ -1,12 +1,16 @@
+import { orderBy } from 'es-toolkit';
 import type { Category } from '../../types/category';
 import type { Cents } from '../../types/primitives';
 import { resolveCategory } from '../categories';
-import { isGas, isGiftOrMembership, isWeighed } from '../receipts/lineTraits';
+import {
+  FEE_DEPARTMENT,
+  isGas,
+  isGiftOrMembership,
+  isWeighed,
+} from '../receipts/lineTraits';
 import { getPaidPerUnit } from '../receipts/paid';
 import { inferQuantity } from '../receipts/quantities';
 import type { ItemAggregate } from './itemAggregates';
-
-const FEE_DEPARTMENT = 0;
 
 interface ItemSummary {
   department: number | null;
@@ -21,12 +25,11 @@ interface ItemSummary {
 }
 
 function listDepartmentsNewestFirst({ departments }: ItemAggregate): number[] {
-  return [...departments]
-    .sort(
-      ([first, firstDate], [second, secondDate]) =>
-        secondDate.localeCompare(firstDate) || first - second,
-    )
-    .map(entry => entry[0]);
+  return orderBy(
+    departments,
+    [([, date]) => date, ([department]) => department],
+    ['desc', 'asc'],
+  ).map(([department]) => department);
 }
 
 /** The last shelf price is also the one nearest in date to the last purchase. */

@@ -10,6 +10,7 @@ import type {
 import type { ParsedLine, Rate } from '../../types/receipt';
 import { countDaysBetween } from '../dates';
 import { inferQuantity } from '../receipts/quantities';
+import { removeVoidedUnits } from '../receipts/voids';
 
 interface ResolvedLine extends ParsedLine {
   isQuantityKnown: boolean;
@@ -72,27 +73,6 @@ function findRate(
   const rated = shelfPrices.filter(price => price.date === date && price.rate);
   const samePackage = rated.find(price => price.unitPrice === line.unitPrice);
   return (samePackage ?? rated[0])?.rate ?? null;
-}
-
-function removeUnits(line: ResolvedLine, quantity: number): void {
-  line.lineTotal -= Math.round((line.lineTotal * quantity) / line.quantity);
-  line.quantity -= quantity;
-}
-
-/** Drops units that one receipt both charges and credits at the same price. Mutates `lines`. */
-function removeVoidedUnits(lines: ResolvedLine[]): ResolvedLine[] {
-  const products = lines.filter(line => line.kind === 'product');
-  for (const credit of products) {
-    for (const charge of products) {
-      const isOpposite = credit.lineTotal < 0 && charge.lineTotal > 0;
-      if (isOpposite && credit.unitPrice === charge.unitPrice) {
-        const quantity = Math.min(credit.quantity, charge.quantity);
-        removeUnits(credit, quantity);
-        removeUnits(charge, quantity);
-      }
-    }
-  }
-  return lines.filter(line => line.quantity > 0);
 }
 
 /** Completes a receipt's lines with the quantities and rates that print omits. */

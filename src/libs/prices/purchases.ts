@@ -1,4 +1,4 @@
-import { partition, sortBy, sumBy } from 'es-toolkit';
+import { maxBy, partition, sortBy, sumBy } from 'es-toolkit';
 import type { Offer } from '../../types/offer';
 import type { Cents, LocalDate } from '../../types/primitives';
 import type { ItemReceipt, ItemRecord, Purchase } from '../../types/purchase';
@@ -33,6 +33,11 @@ export function sumLineTotals(lines: ParsedLine[]): Cents {
   return sumBy(lines, line => line.lineTotal);
 }
 
+function countCoupons(lines: ParsedLine[]): number {
+  const coupons = lines.filter(line => line.kind === 'coupon');
+  return sumBy(coupons, line => -Math.sign(line.lineTotal) * line.quantity);
+}
+
 /** Without a printed time, a purchase is first on its day and a return last. */
 export function sortOldestFirst(receipts: ItemReceipt[]): ItemReceipt[] {
   return sortBy(receipts, [
@@ -46,6 +51,8 @@ export function sortOldestFirst(receipts: ItemReceipt[]): ItemReceipt[] {
 
 /** Units beyond those of the most recent purchase count against earlier ones. */
 function applyReturn(earlier: PurchasesByReceipt, returned: PaidLine): void {
+  const reversalPerUnit =
+    (returned.paidTotal - returned.lineTotal) / returned.quantity;
   let remainingQuantity = returned.quantity;
   const samePriceFirst = earlier.flatMap(purchases =>
     sortBy(purchases, [
@@ -55,6 +62,7 @@ function applyReturn(earlier: PurchasesByReceipt, returned: PaidLine): void {
   for (const purchase of samePriceFirst) {
     const quantity = Math.min(remainingQuantity, countKeptUnits(purchase));
     purchase.returnedQuantity += quantity;
+    purchase.reversedCouponTotal += Math.round(reversalPerUnit * quantity);
     remainingQuantity -= quantity;
   }
 }
@@ -105,10 +113,24 @@ export function listPurchases(record: ItemRecord, offers: Offer[]): Purchase[] {
         isQuantityKnown: line.isQuantityKnown,
         unitPrice: line.unitPrice,
         rate: line.rate,
+        couponCount: countCoupons(lines),
         returnedQuantity: 0,
+        reversedCouponTotal: 0,
         refunds: [],
       })),
     );
   }
   return purchasesByReceipt.flat();
+}
+
+/** Null unless a slip lowered the last purchase. Of several packages, the largest counts. */
+export function findLastPaidAfterRefunds(record: ItemRecord): Cents | null {
+  const purchases = listPurchases(record, []);
+  const lastPurchase = maxBy(
+    purchases.filter(({ receipt }) => receipt === purchases[0]?.receipt),
+    purchase => purchase.lineTotal,
+  );
+  return lastPurchase?.refunds.length
+    ? getPaidAfterRefunds(lastPurchase)
+    : null;
 }

@@ -1,4 +1,5 @@
 import { buildCoupon, buildLine, buildReceipt } from '../../support/builders';
+import { buildReturnLine, buildSlip } from '../../support/purchases';
 import { createAppWithReceipts, selectDerivedRows } from './support/archiveApp';
 
 async function deriveItem(...receipts) {
@@ -78,14 +79,53 @@ test('returning one of two hidden units is not a full return', async () => {
   expect((await deriveItem(hiddenPair, buildReturn(1499))).is_returned).toBe(0);
 });
 
-test('a price adjustment slip changes nothing about the item', async () => {
+test('a price adjustment slip changes only the price last paid', async () => {
   const purchase = buildReceipt();
   const slip = buildReceipt({
     purchaseDate: '2027-01-03',
     lines: [{ ...buildCoupon('123456', 1000), department: 0 }],
   });
 
-  expect(await deriveItem(purchase, slip)).toEqual(await deriveItem(purchase));
+  expect(await deriveItem(purchase, slip)).toEqual({
+    ...(await deriveItem(purchase)),
+    last_paid: 499,
+  });
+});
+
+test('a slip imported before its purchase lowers the price last paid', async () => {
+  const item = await deriveItem(buildSlip('2027-01-03', 300), buildReceipt());
+
+  expect(item.last_paid).toBe(1199);
+});
+
+test('a purchase after a slip is paid in full', async () => {
+  const item = await deriveItem(
+    buildReceipt(),
+    buildSlip('2027-01-03', 300),
+    buildReceipt({ purchaseDate: '2027-01-03', purchaseTime: '18:30' }),
+  );
+
+  expect(item.last_paid).toBe(1499);
+});
+
+test('an item voided at the register is not a purchase', async () => {
+  const lines = [buildLine(), buildReturnLine()];
+
+  expect(await deriveItem(buildReceipt({ lines }))).toMatchObject({
+    purchase_count: 0,
+    is_returned: 0,
+    is_matchable: 0,
+  });
+});
+
+test('a voided unit takes no share of the coupon in the price last paid', async () => {
+  const lines = [
+    buildLine({ quantity: 2 }),
+    buildReturnLine(),
+    buildCoupon('123456', 300),
+  ];
+
+  expect((await deriveItem(buildReceipt({ lines }))).last_paid).toBe(1199);
 });
 
 test.each([

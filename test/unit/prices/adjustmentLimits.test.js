@@ -1,4 +1,10 @@
 import {
+  buildCoupon,
+  buildLine,
+  buildOffer,
+  buildReceipt,
+} from '../../support/builders';
+import {
   buildDiscount,
   buildPurchase,
   buildReturn,
@@ -113,4 +119,15 @@ test('a purchase takes the next best offer once the best one is used up', async 
   );
 
   expect(candidates.map(candidate => candidate.difference)).toEqual([100, 300]);
+});
+
+test("two coupons of half the offer's saving use none of the limit", async () => {
+  const coupon = buildCoupon('123456', 150);
+
+  const candidates = await listCandidates(
+    [buildReceipt({ lines: [buildLine({ quantity: 2 }), coupon, coupon] })],
+    [buildOffer({ limit: 1 })],
+  );
+
+  expect(candidates).toMatchObject([{ paid: 1349, now: 1199, units: 1 }]);
 });

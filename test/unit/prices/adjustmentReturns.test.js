@@ -91,6 +91,20 @@ describe('returns', () => {
     expect(candidates).toMatchObject([{ paid: 1399, units: 1 }]);
   });
 
+  test("a returned unit's coupon does not count as the offer on the unit kept", async () => {
+    const reversal = { ...buildCoupon(ITEM_NUMBER, 150), lineTotal: 150 };
+
+    const candidates = await listCandidates([
+      buildPurchase('2026-12-28', { quantity: 2, coupon: 300 }),
+      buildReceipt({
+        purchaseDate: '2027-01-02',
+        lines: [buildReturnLine(), reversal],
+      }),
+    ]);
+
+    expect(candidates).toMatchObject([{ paid: 1349, now: 1199, units: 1 }]);
+  });
+
   test('a unit voided at the register takes no share of the coupon', async () => {
     const lines = [
       buildLine(),
