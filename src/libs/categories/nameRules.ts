@@ -42,6 +42,12 @@ export const CATEGORY_OVERRIDES: CategoryOverride[] = [
     to: 'deli',
   },
   { words: 'mix powder', from: ['dairy', 'bakery', 'drinks'], to: 'pantry' },
+  {
+    words: 'kid boy girl baby toddler youth swim lounge',
+    from: ['home'],
+    kinds: ['piece', 'set'],
+    to: 'clothing',
+  },
   { words: 'bite crisp', from: ['bakery'], to: 'pantry' },
   { words: 'sparkling diet zero', from: ['produce'], to: 'drinks' },
   {

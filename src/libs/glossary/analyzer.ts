@@ -20,7 +20,7 @@ function listPhraseWords(
   });
 }
 
-/** Drops guessed food words from a non-food name and the reverse: "GILLETTE CRT" has no carrot. */
+/** Drops inferred food words from a non-food name and the reverse: "GILLETTE CRT" has no carrot. */
 function removeContradictions({
   segments,
   matches,

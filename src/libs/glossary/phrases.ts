@@ -95,7 +95,7 @@ function isConflicting(first: PhraseMatch, second: PhraseMatch): boolean {
   return isOverlapping && !isAlternative;
 }
 
-/** Finds multi-word names. Where two overlap, the longer, surer or later one wins. */
+/** Finds multi-word names. Where two overlap, the longer, more confident or later one wins. */
 export function matchPhrases(segments: Segment[]): PhraseMatch[] {
   const candidates = listCandidates(segments).sort(
     (first, second) =>

@@ -12,7 +12,7 @@ export interface ResultSection {
   totalCount: number;
 }
 
-/** Keeps a long first section from burying the others. */
+/** Keeps the sections after a long first one visible. */
 const SHORT_SECTION_LENGTH = 5;
 
 const FILTER_PREDICATES: Record<

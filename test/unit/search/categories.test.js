@@ -27,6 +27,7 @@ test.each([
   ['a leading weight', '5LB QUVO', 'produce'],
   ['a count of wash loads', 'QUVO 120LDS', 'household'],
   ['a garment size', 'QUVO 4PK XL', 'clothing'],
+  ['who wears a set', 'GIRLS 4PC SET', 'clothing'],
   ['a model number', 'UN55DU7200', 'electronics'],
   ['the marker of a bulky item', '**QUVO**', 'household'],
   ['a compound printed as two words', 'CORN STARCH', 'pantry'],

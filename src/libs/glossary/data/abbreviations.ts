@@ -209,6 +209,7 @@ pinot grigio: pg
 pinot noir: pn
 pistachio: pist
 platinum: plat
+popcorn: pop
 pork: prk
 potato: pot, pto, ptto
 potsticker: ptstkr
@@ -255,7 +256,7 @@ signature: sig
 single: sgl, sngl
 skinless: skls, sknls, sl
 slice: slc
-sliced: sl, slc, slcd, sli
+sliced: slc, slcd, sli
 small: sm, sml
 smoked: smk, smkd
 snack: snk, snx

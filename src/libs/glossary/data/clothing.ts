@@ -34,14 +34,15 @@ clothing: 32 degrees, adidas, andrew marc, anne klein, avalanche,
   calvin klein, carhartt, carters, champion, chaps, character, chaser, columbia,
   danskin, dkny, eddie bauer, ellen tracy, english laundry, fila, free country,
   frye, gaiam, gap, gerry, gloria vanderbilt, greg norman, haggar, hang ten,
-  hilary radley, hurley, izod, jachs, jessica simpson, kenneth cole, kensie,
-  lacoste, lands end, legendary outfitters, lole, lucky brand, lukka,
-  marc new york, mario serrani, matty m, max mia, michael kors, mondetta,
-  nautica, nicole miller, nike, north face, oneill, original penguin, orvis,
-  patagonia, pekkle, perry ellis, puma, quiksilver, ralph lauren, reebok, roxy,
-  sage collective, sanctuary, speedo, splendid, spyder, tahari, ted baker,
-  three dots, tommy bahama, tommy hilfiger, tuff, under armour, unionbay,
-  van heusen, vera wang, vince camuto, volcom, voyager, weatherproof, well worn
+  hilary radley, hunter boots, hurley, izod, jachs, jessica simpson,
+  kenneth cole, kensie, lacoste, lands end, legendary outfitters, lole,
+  lucky brand, lukka, marc new york, mario serrani, matty m, max mia,
+  michael kors, mondetta, nautica, nicole miller, nike, north face, oneill,
+  original penguin, orvis, patagonia, pekkle, perry ellis, puma, quiksilver,
+  ralph lauren, reebok, roxy, sage collective, sanctuary, speedo, splendid,
+  spyder, tahari, ted baker, three dots, tommy bahama, tommy hilfiger, tuff,
+  under armour, unionbay, van heusen, vera wang, vince camuto, volcom, voyager,
+  weatherproof, well worn
 jeans: levis, wrangler
 pants: dockers
 shoe: asics, birkenstock, brooks, clarks, cole haan, converse, crocs, keds,

@@ -36,8 +36,9 @@ biscuit dough, buttermilk, buttery spread, chocolate milk, cold foam,
 almond milk: califia
 butter: blue bonnet, challenge, country crock, earth balance, finlandia,
   i cant believe, kerrygold, land o lakes, lurpak, plugra, smart balance
-cheese: arla, borden, cacique, cheese heads, cracker barrel, frigo, galbani,
-  great lakes, kraft singles, polly o, sargento, sonoma creamery, tillamook
+cheese: arla, babybel, borden, cacique, cheese heads, cracker barrel, frigo,
+  galbani, great lakes, kraft singles, polly o, sargento, sonoma creamery,
+  tillamook
 cottage cheese: good culture
 cream cheese: philadelphia
 creamer: coffee mate, international delight, nutpods, silk

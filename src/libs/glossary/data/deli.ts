@@ -60,8 +60,8 @@ blintz, caviar, ceviche, chapati, crab meat, dessert, dolma, dosa, egg bite,
   sauerkraut, soup, surimi, tempeh, tofu, whitefish
 `,
   brands: `
-cheese: alouette, auricchio, babybel, beechers, beemster, belgioioso, boursin,
-  cabot, castello, cello, cypress grove, dodoni, dubliner, el mexicano, emmi,
+cheese: alouette, auricchio, beechers, beemster, belgioioso, boursin, cabot,
+  castello, cello, cypress grove, dodoni, dubliner, el mexicano, emmi,
   ile de france, jarlsberg, kaltbach, laughing cow, laura chenel, locatelli,
   montchevre, old amsterdam, president, rondele, roth, sartori, zanetti
 deli meat: applegate, boars head, busseto, citterio, columbus, creminelli,

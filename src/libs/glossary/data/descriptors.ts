@@ -66,14 +66,14 @@ action, angel, anti, art, autumn, back, balance, band, barrel, base, bay, beach,
   royal, salted, scoop, shell, shot, simple, smoke, snap, snow, speed, step,
   stone, street, sunny, taste, tech, test, time, tip, toast, tower, town, treat,
   tri, unsalted, variety, velvet, way, wonder, work, young, zone
-alive, bake, baked, blade, board, bomb, cane, charge, clip, cloth, cone, cook,
-  cord, cup, door, dust, eat, essence, extreme, fabulous, famous, fill, finger,
-  fly, freestyle, globe, go, grab, grip, grow, heal, hearty, heavenly, hold,
-  homemade, hunk, inside, juicy, keep, key, kind, lid, lift, lightly, loop,
-  loose, lovers, made, magical, make, mash, match, move, net, off, open, out,
-  outside, own, persian, picnic, pin, pit, pour, pull, push, run, sampler, seal,
-  see, sip, soak, squeeze, stay, stem, stop, summit, swirl, take, tie, tin,
-  turn, twisted, up, use, view, wand, wholesome, you, your
+alive, bake, baked, blade, board, bomb, cane, charge, charm, clip, cloth, cone,
+  cook, cord, cup, door, dust, eat, essence, extreme, fabulous, famous, fill,
+  finger, fly, freestyle, globe, go, grab, grip, grow, heal, hearty, heavenly,
+  hold, homemade, hunk, inside, juicy, keep, key, kind, lid, lift, lightly,
+  loop, loose, lovers, made, magical, make, mash, match, move, net, off, open,
+  out, outside, own, persian, picnic, pin, pit, pour, pull, push, run, sampler,
+  seal, see, sip, soak, squeeze, stay, stem, stop, summit, swirl, take, tie,
+  tin, turn, twisted, up, use, view, wand, wholesome, you, your
 `;
 
 /** Products that more often name another product's flavor. */

@@ -59,8 +59,8 @@ fish: gortons, high liner, morey, orca bay
 fries: ore ida
 fruit: townsend farms, wawona, wymans
 ice cream: alden, ben jerry, blue bell, blue bunny, breyers, bubbies, dreyers,
-  edys, good humor, halo top, island way, its it, jenis, klondike, magnum,
-  melona, my mochi, nestle drumstick, skinny cow, so delicious, talenti,
+  edys, good humor, haagen dazs, halo top, island way, its it, jenis, klondike,
+  magnum, melona, my mochi, nestle drumstick, skinny cow, so delicious, talenti,
   tru fru, turkey hill, van leeuwen, yasso
 pizza: california pizza, caulipower, digiorno, freschetta, home run inn,
   jacks pizza, miltons, motor city, red baron, sabatassos, screamin sicilian,

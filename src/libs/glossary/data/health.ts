@@ -95,6 +95,7 @@ laxative: dulcolax, laxaclear, miralax
 lip balm: blistex, burts bees, carmex, chapstick, eos
 lotion: aquaphor, aveeno, bio oil, cerave, cetaphil, curel, eucerin, gold bond,
   jergens, lubriderm, nivea, okeeffes, vaseline
+makeup: covergirl, maybelline, revlon
 medicine: abreva, afrin, alka seltzer, aspercreme, astepro, beano, cortizone,
   dramamine, gas x, imodium, lotrimin, neilmed, preparation h, unisom, zicam,
   zzzquil

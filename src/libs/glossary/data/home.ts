@@ -81,8 +81,8 @@ sporting goods: baseball, basketball, bike, bodyboard, cornhole, dartboard,
   weight bench, yoga mat
 toy: action figure, blaster, board game, building blocks, building set,
   dinosaur, doll, dollhouse, game, magnetic tile, model kit, play kitchen,
-  playing cards, playset, plush, puzzle, race car, ride on, slime,
-  stuffed animal, trading card, train set, water balloon, water blaster
+  playing cards, playset, plush, puzzle, race car, ride on, slime, trading card,
+  train set, water balloon, water blaster
 book: activity book, atlas, bible, board book, box set, coloring book, cookbook,
   dictionary, hardcover, magazine, novel, paperback, storybook, workbook
 office supplies: binder, calendar, clipboard, copy paper, crayon, dry erase,
@@ -149,6 +149,7 @@ office supplies: avery, crayola, elmers, five star, post it, sharpie, swingline,
   ticonderoga
 pen: paper mate, pentel, pilot, uniball
 pest control: raid, spectracide, terro, thermacell
+plush: squishmallow
 shaver: braun, norelco, remington, wahl
 sporting goods: bowflex, intex, nordictrack, spalding, taylormade, wilson
 thermostat: ecobee
@@ -158,8 +159,7 @@ toothbrush: oral b, sonicare
 toy: american girl, bandai, barbie, bluey, disney, fisher price, funko, hasbro,
   hatchimals, hello kitty, hot wheels, lego, little tikes, magna tiles, marvel,
   mattel, melissa doug, minecraft, monopoly, nerf, paw patrol, play doh,
-  playmobil, pokemon, ravensburger, squishmallow, star wars, tonka,
-  transformers, vtech
+  playmobil, pokemon, ravensburger, star wars, tonka, transformers, vtech
 vacuum: bissell, dyson, hoover, irobot, roborock, roomba, shark
 vacuum sealer: foodsaver
 water bottle: camelbak, contigo, hydro flask, owala, simple modern, stanley,

@@ -146,7 +146,7 @@ applesauce, artichoke heart, bacon bits, bacon crumbles, bread crumbs,
 `,
   brands: `
 almond milk: almond breeze
-applesauce: gogo squeez, motts
+applesauce: gogo, gogo squeez, motts
 barbecue sauce: bachans, sweet baby ray
 bean: bushs, tasty bite
 bread: alfaros, alpine valley, angelic bakehouse, arnold, bimbo, brownberry,

@@ -107,6 +107,7 @@ perfume: cologne, fragrance
 phone: cell phone, smartphone
 plant milk: dairy free milk, nondairy milk
 plastic wrap: cling film, cling wrap, saran wrap
+plush: stuffed animal
 popsicle: ice pop
 prepared meal: ready meal
 protein shake: protein drink
