@@ -39,11 +39,9 @@ async function reportCheck({ name, runCheck, isHermesRequired }: Check) {
     console.log(`skipped  ${name}: no Hermes binary for ${process.arch}`);
     return;
   }
-  const startTime = performance.now();
   try {
     await runCheck();
-    const seconds = Math.round((performance.now() - startTime) / 1000);
-    console.log(`passed   ${name} (${seconds} s)`);
+    console.log(`passed   ${name}`);
   } catch (error) {
     console.error(`FAILED   ${name}\n${error}`);
     process.exitCode = 1;
@@ -58,9 +56,8 @@ async function main() {
 
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-  for (const check of selectedChecks) {
-    await reportCheck(check);
-  }
+  // Most checks occupy one core, so they run concurrently.
+  await Promise.all(selectedChecks.map(reportCheck));
 }
 
 main();
