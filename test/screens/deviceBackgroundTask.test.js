@@ -49,7 +49,7 @@ test.each([
   },
 );
 
-test('a headless launch on Android leaves the running job alone', async () => {
+test('a headless launch on Android does not reschedule the running job', async () => {
   const { native } = await registerTask({
     platform: 'android',
     appState: 'background',

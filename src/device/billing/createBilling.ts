@@ -19,11 +19,11 @@ export function createBilling({
   store,
 }: Dependencies): Billing {
   const changes = createEmitter<StoreSubscription>();
-  const queries = new Mutex();
+  const queryMutex = new Mutex();
 
   /** Queries run one at a time, so that a stale result never follows a newer one. */
   function reportSubscription(): Promise<StoreSubscription> {
-    return queries.runExclusive(async () => {
+    return queryMutex.runExclusive(async () => {
       const result = await store.getSubscription(productId);
       const subscription = { ...result, expiresAt: result.expiresAt ?? null };
       changes.emit(subscription);
@@ -34,7 +34,7 @@ export function createBilling({
   }
 
   /** The last known entitlement stays in force while the store cannot be queried. */
-  function reportIfReachable(): Promise<StoreSubscription | null> {
+  function reportSubscriptionIfReachable(): Promise<StoreSubscription | null> {
     return reportSubscription().catch(() => null);
   }
 
@@ -49,8 +49,8 @@ export function createBilling({
       if (outcome !== 'purchased') {
         return outcome;
       }
-      // The user has paid, so a query that fails or lags must not read as a refusal.
-      const subscription = await reportIfReachable();
+      // The user has paid, so a query that fails or lags must not reject.
+      const subscription = await reportSubscriptionIfReachable();
       return subscription?.status === 'active' ? 'purchased' : 'pending';
     },
 
@@ -64,14 +64,14 @@ export function createBilling({
       const unsubscribeFromChanges = changes.subscribe(listener);
       const unsubscribeFromLifecycle = appLifecycle.onStateChange(state => {
         if (state === 'foreground') {
-          reportIfReachable();
+          reportSubscriptionIfReachable();
         }
       });
       const purchaseEvents = store.onPurchasesChange(() => {
-        reportIfReachable();
+        reportSubscriptionIfReachable();
       });
       store.observePurchases();
-      reportIfReachable();
+      reportSubscriptionIfReachable();
 
       return () => {
         unsubscribeFromChanges();

@@ -9,17 +9,17 @@ export interface Display {
 }
 
 export function createBrightness(display: Display): Brightness {
-  const changes = new Mutex();
+  const mutex = new Mutex();
   let savedLevel: number | null = null;
 
   return {
     maximizeBrightness: () =>
-      changes.runExclusive(async () => {
+      mutex.runExclusive(async () => {
         savedLevel ??= await display.getLevel();
         await display.setLevel(MAXIMUM_LEVEL);
       }),
     restoreBrightness: () =>
-      changes.runExclusive(async () => {
+      mutex.runExclusive(async () => {
         if (savedLevel !== null) {
           await display.setLevel(savedLevel);
           savedLevel = null;

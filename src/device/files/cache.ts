@@ -53,14 +53,14 @@ export async function deleteStaleCacheFiles(): Promise<void> {
   }
 }
 
-/** iOS hands over a private copy of each file; Android grants access to the original. */
+/** iOS provides a private copy of each file; Android grants access to the original. */
 function isPrivateCopy(uri: string): boolean {
   return Platform.OS === 'ios' || uri.startsWith(`${CACHES_URI}/`);
 }
 
 /**
- * Brings a file from the picker or from another app into the cache. Never
- * rejects, so that one bad file does not fail a batch: reading its handle does.
+ * Moves or copies a file from the picker or another app into the cache. Never
+ * rejects, so that one unreadable file does not fail a batch: reading its handle does.
  */
 export async function cacheExternalFile({
   uri: sourceUri,

@@ -17,7 +17,7 @@ async function getByteSize(file: FileHandle): Promise<number> {
 }
 
 /** Null on failure. The iOS decoder fails on any invalid UTF-8 sequence. */
-function decodeNatively(file: FileHandle): Promise<string | null> {
+function decodeTextNatively(file: FileHandle): Promise<string | null> {
   return fetch(encodeURI(file.uri))
     .then(response => response.text())
     .catch(() => null);
@@ -25,7 +25,7 @@ function decodeNatively(file: FileHandle): Promise<string | null> {
 
 async function readText(file: FileHandle): Promise<string> {
   const isLarge = (await getByteSize(file)) > MAX_JS_DECODED_BYTES;
-  const text = isLarge ? await decodeNatively(file) : null;
+  const text = isLarge ? await decodeTextNatively(file) : null;
   return text || readFile(file.uri, 'utf8');
 }
 
