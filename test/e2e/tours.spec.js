@@ -36,20 +36,23 @@ function recordExternalRequests(context) {
   return requests;
 }
 
-for (const [name, tour] of Object.entries(tours)) {
-  test(`the ${name} tour has no serious accessibility violation`, async ({
-    app,
-    page,
-    retailer,
-  }) => {
-    await runTour(tour, { app, page, retailer }, async stateName => {
-      expect.soft(await findSeriousViolations(page), stateName).toEqual([]);
-    });
+function listCustomHeaderNames(requests) {
+  return requests
+    .flatMap(({ headers }) => Object.keys(headers))
+    .filter(headerName => !BROWSER_HEADER.test(headerName));
+}
+
+function runTourWithScans(tour, fixtures) {
+  return runTour(tour, fixtures, async stateName => {
+    expect
+      .soft(await findSeriousViolations(fixtures.page), stateName)
+      .toEqual([]);
   });
 }
 
+// A tour is slow, so one run serves both the scans and the request check.
 for (const [name, tour] of Object.entries(omit(tours, ['account', 'demo']))) {
-  test(`the ${name} tour requests only the catalog, anonymously`, async ({
+  test(`the ${name} tour is accessible and requests only the catalog, anonymously`, async ({
     app,
     context,
     page,
@@ -57,14 +60,14 @@ for (const [name, tour] of Object.entries(omit(tours, ['account', 'demo']))) {
   }) => {
     const requests = recordExternalRequests(context);
 
-    await runTour(tour, { app, page, retailer }, () => {});
+    await runTourWithScans(tour, { app, page, retailer });
 
     expect([...requests]).toEqual([`GET ${retailer.origin}/catalog.json`]);
-    const headerNames = retailer.catalog.requests.flatMap(({ headers }) =>
-      Object.keys(headers),
-    );
-    expect(headerNames.filter(header => !BROWSER_HEADER.test(header))).toEqual(
-      [],
-    );
+    expect(listCustomHeaderNames(retailer.catalog.requests)).toEqual([]);
   });
+}
+
+for (const name of ['account', 'demo']) {
+  test(`the ${name} tour is accessible`, ({ app, page, retailer }) =>
+    runTourWithScans(tours[name], { app, page, retailer }));
 }
