@@ -3,6 +3,7 @@ import { spacing } from '../libs/theme/layout';
 import { toneColors, type Tone } from '../libs/theme/tones';
 import { Button, type ButtonAction } from './Button';
 import { Card } from './Card';
+import { Chevron } from './Chevron';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -35,9 +36,7 @@ export function Banner({
           {message ? <Text variant="caption">{message}</Text> : null}
         </Column>
         {action && <Button variant="link" {...action} style={styles.action} />}
-        {onPress && (
-          <Icon name="chevron-forward" size={18} color="secondaryText" />
-        )}
+        {onPress && <Chevron />}
       </Row>
     </Card>
   );

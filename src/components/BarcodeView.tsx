@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { useLayoutWidth } from '../hooks/useLayoutWidth';
 import { useTheme } from '../hooks/useTheme';
 import { encodeBarcode } from '../libs/barcodes/encoding';
 import { layOutBars } from '../libs/barcodes/layout';
@@ -16,7 +16,7 @@ interface Props {
 /** Black on white in both themes, as wide as its parent, with the value below. */
 export function BarcodeView({ barcode, barHeight = 150 }: Props) {
   const { colors } = useTheme();
-  const [viewWidth, setViewWidth] = useState(0);
+  const { width: viewWidth, onLayout } = useLayoutWidth();
   const caption = barcode.caption ?? barcode.value;
   const modules = encodeBarcode(barcode) ?? '';
   const path = layOutBars(modules, viewWidth, PixelRatio.get())
@@ -28,7 +28,7 @@ export function BarcodeView({ barcode, barHeight = 150 }: Props) {
       accessible
       role="img"
       aria-label={`Barcode ${caption}`}
-      onLayout={({ nativeEvent }) => setViewWidth(nativeEvent.layout.width)}
+      onLayout={onLayout}
       style={[styles.panel, { backgroundColor: colors.white }]}
     >
       <Svg width="100%" height={barHeight}>

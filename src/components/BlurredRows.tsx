@@ -1,6 +1,7 @@
-import { useId, useState } from 'react';
+import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, FeGaussianBlur, Filter, G, Rect } from 'react-native-svg';
+import { useLayoutWidth } from '../hooks/useLayoutWidth';
 import { useTheme } from '../hooks/useTheme';
 import { categoryStyles } from '../libs/theme/categories';
 import { radius, sizes, spacing } from '../libs/theme/layout';
@@ -28,12 +29,9 @@ export const BLURRED_ROWS_HEIGHT = placeholders.length * ROW_HEIGHT;
 export function BlurredRows() {
   const { colors, scheme } = useTheme();
   const filterId = useId();
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useLayoutWidth();
   return (
-    <View
-      aria-hidden
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-    >
+    <View aria-hidden onLayout={onLayout}>
       <Svg width={width} height={BLURRED_ROWS_HEIGHT}>
         <Defs>
           <Filter id={filterId}>

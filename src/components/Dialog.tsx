@@ -2,12 +2,10 @@ import type { ReactNode } from 'react';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from '../hooks/useTheme';
 import { radius, spacing } from '../libs/theme/layout';
+import { CenteredHeading, type HeadingText } from './CenteredHeading';
 import { Column } from './Stack';
-import { Text } from './Text';
 
-interface Props {
-  title: string;
-  message: string;
+interface Props extends HeadingText {
   /** Called for Android's back button. */
   onDismiss(): void;
   /** Buttons, the main one first. */
@@ -33,14 +31,7 @@ export function Dialog({ title, message, onDismiss, children }: Props) {
           gap="xl"
           style={[styles.dialog, { backgroundColor: colors.elevated }]}
         >
-          <Column gap="sm">
-            <Text role="heading" variant="title" align="center">
-              {title}
-            </Text>
-            <Text color="secondaryText" align="center">
-              {message}
-            </Text>
-          </Column>
+          <CenteredHeading title={title} message={message} />
           <Column gap="sm">{children}</Column>
         </Column>
       </ScrollView>

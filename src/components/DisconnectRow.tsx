@@ -21,6 +21,7 @@ export function DisconnectRow() {
         color="error"
         title="Disconnect account"
         subtitle="Your receipts stay on this phone"
+        hasChevron={false}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (

@@ -19,7 +19,7 @@ interface Props<Values extends FieldValues, Output> extends TextInputProps {
   hint?: string;
 }
 
-/** A labelled react-hook-form text input with its validation error below it. */
+/** A labeled react-hook-form text input with its validation error below it. */
 export function FormField<Values extends FieldValues, Output>({
   control,
   name,

@@ -7,7 +7,7 @@ import { spacing } from '../libs/theme/layout';
 import { formatWarehouseName } from '../libs/warehouse';
 import type { PriceEntry, ReceiptEntry } from '../types/item';
 import type { ItemNumber } from '../types/primitives';
-import { Icon } from './Icon';
+import { Chevron } from './Chevron';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -48,7 +48,7 @@ export function HistoryRow({ itemNumber, entry }: Props) {
             {amount}
           </Text>
         ) : null}
-        <Icon name="chevron-forward" size={16} color="secondaryText" />
+        <Chevron />
       </Row>
     </Touchable>
   );

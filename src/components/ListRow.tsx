@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../libs/theme/colors';
 import { sizes, spacing } from '../libs/theme/layout';
+import { Chevron } from './Chevron';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -16,6 +17,8 @@ interface Props {
   value?: string;
   /** Replaces the chevron, for a Toggle or a Spinner. */
   trailing?: ReactNode;
+  /** False for a row that acts in place instead of opening a screen. */
+  hasChevron?: boolean;
   onPress?(): void;
 }
 
@@ -28,10 +31,8 @@ export function ListRow({
   value,
   trailing,
   onPress,
+  hasChevron = onPress !== undefined,
 }: Props) {
-  const chevron = onPress && (
-    <Icon name="chevron-forward" size={18} color="secondaryText" />
-  );
   const content = (
     <Row gap="md" style={styles.row}>
       {icon && <Icon name={icon} size={22} color={color} />}
@@ -51,7 +52,7 @@ export function ListRow({
           {value}
         </Text>
       ) : null}
-      {trailing || chevron}
+      {trailing || (hasChevron && <Chevron />)}
     </Row>
   );
   return onPress ? (

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useAppNavigation } from '../hooks/useAppNavigation';
-import { floatingShadow, radius, spacing } from '../libs/theme/layout';
+import { floatingShadow, radius, sizes, spacing } from '../libs/theme/layout';
 import { BLURRED_ROWS_HEIGHT, BlurredRows } from './BlurredRows';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
   },
   card: {
     width: '100%',
-    maxWidth: 340,
+    maxWidth: sizes.maxMessageWidth,
     paddingVertical: spacing.lg,
     borderRadius: radius.dialog,
     boxShadow: floatingShadow,

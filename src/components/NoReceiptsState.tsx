@@ -2,6 +2,7 @@ import { useAppNavigation } from '../hooks/useAppNavigation';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import type { IconName } from './Icon';
+import { ImportButton } from './ImportButton';
 
 interface Props {
   icon: IconName;
@@ -12,10 +13,7 @@ export function NoReceiptsState({ icon, message }: Props) {
   const navigation = useAppNavigation();
   return (
     <EmptyState icon={icon} title="No receipts yet" message={message}>
-      <Button
-        label="Import receipt"
-        onPress={() => navigation.navigate('Import')}
-      />
+      <ImportButton />
       <Button
         variant="outlined"
         label="Connect account"

@@ -16,7 +16,7 @@ test('a build without retailer settings offers Import', async () => {
   await pressButton('Connect account');
 
   expect(await screen.findByText("Account sync isn't available")).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Import receipts' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Import receipt' })).toBeVisible();
 });
 
 test('signing in ends with a summary of the first sync', async () => {

@@ -7,6 +7,7 @@ export const sizes = {
   button: 50,
   header: 56,
   maxContentWidth: 640,
+  maxMessageWidth: 340,
 };
 
 export const floatingShadow = '0 4px 20px rgba(0, 0, 0, 0.16)';

@@ -25,7 +25,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
           title="Account sync isn't available"
           message="This version of Haulbook can't sign in to the retailer. Save your receipts from the retailer's website and import them instead."
         >
-          <Button label="Import receipts" onPress={openImport} />
+          <Button label="Import receipt" onPress={openImport} />
         </EmptyState>
       );
     }

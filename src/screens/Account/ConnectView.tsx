@@ -1,19 +1,18 @@
 import { StyleSheet } from 'react-native';
+import { IconHeading } from '../../components/IconHeading';
 import { InfoRow } from '../../components/InfoRow';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { INDEPENDENCE_DISCLAIMER } from '../../libs/disclaimers';
 import { spacing } from '../../libs/theme/layout';
-import { StatusHeading } from './StatusHeading';
 
 export function ConnectView() {
   return (
     <ScrollContent>
       <Column gap="xl" justify="center" style={styles.introduction}>
-        <StatusHeading
+        <IconHeading
           icon="link-outline"
-          tone="accent"
           title="Bring in your receipts"
           message="Sign in once, and Haulbook fetches the receipts in your retailer account."
         />

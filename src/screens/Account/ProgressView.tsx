@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
+import { IconHeading } from '../../components/IconHeading';
 import { ProgressBar } from '../../components/ProgressBar';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Column } from '../../components/Stack';
@@ -8,7 +9,6 @@ import { useCancelSync } from '../../hooks/useSync';
 import { describeSyncRun } from '../../libs/sync/statusText';
 import { spacing } from '../../libs/theme/layout';
 import type { SyncRun } from '../../types/sync';
-import { StatusHeading } from './StatusHeading';
 
 interface Props {
   run: SyncRun;
@@ -20,11 +20,7 @@ export function ProgressView({ run, isCancelling }: Props) {
   return (
     <ScrollContent>
       <Column gap="xl" justify="center" style={styles.progress}>
-        <StatusHeading
-          icon="sync-outline"
-          tone="accent"
-          {...describeSyncRun(run)}
-        />
+        <IconHeading icon="sync-outline" {...describeSyncRun(run)} />
         <ProgressBar
           label="Receipts fetched"
           completed={run.fetched}

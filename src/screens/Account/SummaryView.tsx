@@ -2,6 +2,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { DisconnectRow } from '../../components/DisconnectRow';
 import { Divider } from '../../components/Divider';
+import {
+  IconHeading,
+  type IconHeadingProps,
+} from '../../components/IconHeading';
 import { ListRow } from '../../components/ListRow';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Column } from '../../components/Stack';
@@ -15,7 +19,6 @@ import { spacing } from '../../libs/theme/layout';
 import type { SyncRun, SyncSession } from '../../types/sync';
 import { RunCounts } from './RunCounts';
 import { SignInButton } from './SignInButton';
-import { StatusHeading, type StatusIcon } from './StatusHeading';
 import { UnreadableReceipts } from './UnreadableReceipts';
 
 interface Props {
@@ -23,17 +26,17 @@ interface Props {
   onImport(): void;
 }
 
-function getStatusIcon({ state, failure }: SyncRun): StatusIcon {
+function getStatusIcon({
+  state,
+  failure,
+}: SyncRun): Pick<IconHeadingProps, 'icon' | 'isError'> {
   if (failure === 'offline') {
-    return { icon: 'cloud-offline-outline', tone: 'accent' };
+    return { icon: 'cloud-offline-outline' };
   }
   if (state === 'failed') {
-    return { icon: 'alert-circle-outline', tone: 'error' };
+    return { icon: 'alert-circle-outline', isError: true };
   }
-  return {
-    icon: state === 'done' ? 'checkmark' : 'pause-outline',
-    tone: 'accent',
-  };
+  return { icon: state === 'done' ? 'checkmark' : 'pause-outline' };
 }
 
 export function SummaryView({ session, onImport }: Props) {
@@ -52,10 +55,7 @@ export function SummaryView({ session, onImport }: Props) {
 
   return (
     <ScrollContent contentContainerStyle={styles.content}>
-      <StatusHeading
-        {...getStatusIcon(session)}
-        {...describeSyncRun(session)}
-      />
+      <IconHeading {...getStatusIcon(session)} {...describeSyncRun(session)} />
       {session.fetched > 0 && <RunCounts progress={session} />}
       <Column gap="sm">
         {isReconnectRequired(failure) ? (

@@ -46,7 +46,7 @@ export function AddProductScreen() {
           control={control}
           name="itemNumber"
           label="Item number"
-          hint="It's on the shelf sign, and before the name on a receipt."
+          hint="It's on the shelf tag, and before the name on a receipt."
           autoFocus
           inputMode="numeric"
           onSubmitEditing={() => setFocus('customName')}

@@ -1,11 +1,10 @@
-import { Button } from '../../components/Button';
 import { CatalogBanner } from '../../components/CatalogBanner';
 import { CatalogView } from '../../components/CatalogView';
 import { EmptyState } from '../../components/EmptyState';
+import { ImportButton } from '../../components/ImportButton';
 import { LockedFeature } from '../../components/LockedFeature';
 import { QueryView } from '../../components/QueryView';
 import { useAdjustments } from '../../hooks/useAdjustments';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useNow } from '../../hooks/useNow';
 import { ADJUSTMENT_WINDOW_DAYS } from '../../libs/adjustments/window';
 import { formatAge } from '../../libs/dateFormat';
@@ -26,7 +25,6 @@ interface StatusProps {
 }
 
 function NoAdjustments({ status }: StatusProps) {
-  const navigation = useAppNavigation();
   const age = formatAge(status.fetchedAt, useNow());
   const offers = formatCount(status.validOfferCount, 'current offer');
   return (
@@ -36,11 +34,7 @@ function NoAdjustments({ status }: StatusProps) {
       message={`Purchases from the last ${ADJUSTMENT_WINDOW_DAYS} days show up here when their price drops. Checked against ${offers}, updated ${age}.`}
     >
       <CatalogBanner status={status} />
-      <Button
-        variant="outlined"
-        label="Import receipt"
-        onPress={() => navigation.navigate('Import')}
-      />
+      <ImportButton variant="outlined" />
     </EmptyState>
   );
 }

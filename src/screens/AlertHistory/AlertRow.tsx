@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
+import { Chevron } from '../../components/Chevron';
 import { Icon, type IconName } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
 import { Column, Row } from '../../components/Stack';
@@ -53,7 +54,7 @@ export function AlertRow({ entry }: { entry: AlertLogEntry }) {
           <Text>{body}</Text>
           <Text variant="caption">{formatStatus(entry, today)}</Text>
         </Column>
-        <Icon name="chevron-forward" size={18} color="secondaryText" />
+        <Chevron />
       </Row>
     </Touchable>
   );

@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import { Divider } from '../../components/Divider';
 import { ListRow } from '../../components/ListRow';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -38,7 +37,7 @@ export function BarcodeRows({ product }: { product: SavedProduct }) {
       <ListRow
         icon="trash-outline"
         title="Remove barcode"
-        trailing={<View />}
+        hasChevron={false}
         onPress={() => removeBarcode(product)}
       />
     </>

@@ -71,7 +71,7 @@ export function EditProductForm({ entry, isRemoving, onRemove }: Props) {
           icon="heart-dislike-outline"
           color="error"
           title="Remove from Saved"
-          trailing={<View />}
+          hasChevron={false}
           onPress={onRemove}
         />
       </View>

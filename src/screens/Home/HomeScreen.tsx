@@ -1,18 +1,20 @@
 import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { TabHeader } from '../../components/Header';
 import { NoReceiptsState } from '../../components/NoReceiptsState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
+import { SpendOverview } from '../../components/SpendOverview';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useIsDemo } from '../../hooks/appStore';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePeriod } from '../../hooks/useSettings';
 import { useCoverage, useSpendSummary } from '../../hooks/useSpending';
 import { spacing } from '../../libs/theme/layout';
 import { AdjustmentsBanner } from './AdjustmentsBanner';
 import { CoverageCard } from './CoverageCard';
 import { PlusStatusCard } from './PlusStatusCard';
-import { SpendOverview } from './SpendOverview';
 import { TopMatches } from './TopMatches';
 
 function EmptyHome() {
@@ -30,6 +32,7 @@ function EmptyHome() {
 }
 
 export function HomeScreen() {
+  const navigation = useAppNavigation();
   const [period] = usePeriod();
   const isDemo = useIsDemo();
   const coverageQuery = useCoverage();
@@ -45,7 +48,17 @@ export function HomeScreen() {
             <QueryView query={summaryQuery}>
               {summary => (
                 <ScrollContent contentContainerStyle={styles.content}>
-                  <SpendOverview summary={summary} />
+                  <SpendOverview
+                    summary={summary}
+                    action={
+                      <Button
+                        isCompact
+                        icon="add"
+                        label="Import"
+                        onPress={() => navigation.navigate('Import')}
+                      />
+                    }
+                  />
                   <SyncBanner />
                   <AdjustmentsBanner />
                   <TopMatches />

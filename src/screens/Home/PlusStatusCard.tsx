@@ -1,6 +1,6 @@
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Chevron';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -24,7 +24,7 @@ export function PlusStatusCard() {
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="caption">{message}</Text>
         </Column>
-        <Icon name="chevron-forward" size={18} color="secondaryText" />
+        <Chevron />
       </Row>
     </Card>
   );

@@ -1,6 +1,7 @@
 import { Banner } from '../../components/Banner';
 import { DividedRows } from '../../components/DividedRows';
 import { Footnote } from '../../components/Footnote';
+import { IconHeading } from '../../components/IconHeading';
 import { ListRow } from '../../components/ListRow';
 import { ScrollContent } from '../../components/ScrollContent';
 import { formatFullDate } from '../../libs/dateFormat';
@@ -11,7 +12,6 @@ import type { RestorePreview } from '../../types/backup';
 import type { BackupReview } from '../../types/imports';
 import { ConfirmFooter } from './ConfirmFooter';
 import { Step } from './Step';
-import { StepIntroduction } from './StepIntroduction';
 import type { ReviewProps } from './reviewProps';
 
 function describeDateRange({ dateRange }: RestorePreview): string {
@@ -52,7 +52,7 @@ export function BackupStep({ review, file, save, onBack }: Props) {
       }
     >
       <ScrollContent>
-        <StepIntroduction
+        <IconHeading
           icon="archive-outline"
           title={`Backup of ${exportDate}`}
           message={describeDateRange(preview)}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
-import { Icon } from '../../components/Icon';
+import { Chevron } from '../../components/Chevron';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -107,7 +107,7 @@ export function BatchRowView({ row, onOpenEntry }: Props) {
         <Text isNumeric variant="bodyStrong">
           {formatMoney(row.entry.receipt.total)}
         </Text>
-        <Icon name="chevron-forward" size={18} color="secondaryText" />
+        <Chevron />
       </Row>
     </Touchable>
   );

@@ -1,8 +1,8 @@
 import { chunk } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
+import { Figure } from '../../components/Figure';
 import { Column, Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import type { ReviewSummary } from '../../libs/imports/review';
 import { formatInteger } from '../../libs/text';
 import type { ColorName } from '../../libs/theme/colors';
@@ -30,15 +30,12 @@ export function BatchSummary({ summary }: { summary: ReviewSummary }) {
       {chunk(figures, COLUMN_COUNT).map((rowFigures, rowIndex) => (
         <Row key={rowIndex} gap="md" align="flex-start">
           {rowFigures.map(({ label, count, color }) => (
-            <Column key={label} accessible fill>
-              <Text
-                isNumeric
-                variant="title"
+            <Column key={label} fill>
+              <Figure
+                label={label}
+                value={formatInteger(count)}
                 color={count > 0 ? color : 'secondaryText'}
-              >
-                {formatInteger(count)}
-              </Text>
-              <Text variant="caption">{label}</Text>
+              />
             </Column>
           ))}
         </Row>

@@ -1,12 +1,12 @@
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
 import { Header } from '../../components/Header';
+import { IconHeading } from '../../components/IconHeading';
 import { InfoRow } from '../../components/InfoRow';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { useChooseFiles } from '../../hooks/useImport';
 import { LIMITS_TEXT } from '../../libs/imports/messages';
-import { StepIntroduction } from './StepIntroduction';
 
 export function StartStep({ onPaste }: { onPaste(): void }) {
   const chooseFiles = useChooseFiles();
@@ -21,7 +21,7 @@ export function StartStep({ onPaste }: { onPaste(): void }) {
       }
     >
       <ScrollContent>
-        <StepIntroduction
+        <IconHeading
           icon="receipt-outline"
           title="Add your receipts"
           message="They're read on this phone, and nothing is saved until you confirm."

@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { Footnote } from '../../components/Footnote';
 import { Header } from '../../components/Header';
@@ -8,6 +7,7 @@ import { List } from '../../components/List';
 import { QueryView } from '../../components/QueryView';
 import { SaveButton } from '../../components/SaveButton';
 import { Screen } from '../../components/Screen';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { Column } from '../../components/Stack';
 import { useItemDetail } from '../../hooks/useItemDetail';
 import { useRowLimit } from '../../hooks/useRowLimit';
@@ -50,12 +50,7 @@ function ItemContent({ item, product }: ContentProps) {
       ListFooterComponent={
         <Column gap="md" style={styles.footer}>
           {entries.length > rowLimit && (
-            <Button
-              isCompact
-              variant="outlined"
-              label="Show more"
-              onPress={showMoreRows}
-            />
+            <ShowMoreButton onPress={showMoreRows} />
           )}
           {product && <SavedProductSection product={product} />}
           {offers.length > 0 && <Footnote>{AVAILABILITY_DISCLAIMER}</Footnote>}

@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polyline, Text as SvgText } from 'react-native-svg';
+import { useLayoutWidth } from '../../hooks/useLayoutWidth';
 import { useTheme } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../libs/dateFormat';
@@ -50,7 +50,7 @@ function GridLine({
   );
 }
 
-/** Labelled in a legend, where the price line cannot cross the text. */
+/** Labeled in a legend, where the price line cannot cross the text. */
 function OfferLine({ label, y, right }: LevelProps) {
   const { colors } = useTheme();
   const dashes = { stroke: colors.saving, strokeDasharray: '4 4' };
@@ -141,7 +141,7 @@ interface Props {
 
 /** The most recent prices paid. Renders nothing for a single price. */
 export function PriceChart({ series, offerMills }: Props) {
-  const [width, setWidth] = useState(0);
+  const { width, onLayout } = useLayoutWidth();
   const points = series.points.slice(-MAX_POINT_COUNT);
   const chart = { points, unit: series.unit, offerMills };
   if (points.length < 2) {
@@ -152,7 +152,7 @@ export function PriceChart({ series, offerMills }: Props) {
       accessible
       role="img"
       aria-label={describePriceChart(points, series.unit, offerMills)}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      onLayout={onLayout}
       style={styles.chart}
     >
       {width > 0 && <Plot {...chart} width={width} />}

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Chevron } from '../../components/Chevron';
 import { Divider } from '../../components/Divider';
 import { Header } from '../../components/Header';
-import { Icon } from '../../components/Icon';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
@@ -25,13 +25,7 @@ export function LicensesScreen() {
               <ListRow
                 title={name}
                 subtitle={license}
-                trailing={
-                  <Icon
-                    name={isExpanded ? 'chevron-up' : 'chevron-down'}
-                    size={18}
-                    color="secondaryText"
-                  />
-                }
+                trailing={<Chevron direction={isExpanded ? 'up' : 'down'} />}
                 onPress={() => setExpandedName(isExpanded ? null : name)}
               />
               {isExpanded && (

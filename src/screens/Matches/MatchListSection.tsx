@@ -6,6 +6,7 @@ import { CatalogView } from '../../components/CatalogView';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { Footnote } from '../../components/Footnote';
+import { ImportButton } from '../../components/ImportButton';
 import { List } from '../../components/List';
 import { LockedList } from '../../components/LockedList';
 import { MatchRow } from '../../components/MatchRow';
@@ -26,17 +27,13 @@ interface StatusProps {
 }
 
 function NoPurchases() {
-  const navigation = useAppNavigation();
   return (
     <EmptyState
       icon="checkmark-circle-outline"
       title="Nothing to match yet"
       message="Import a receipt to see which of the things you buy are on offer."
     >
-      <Button
-        label="Import receipt"
-        onPress={() => navigation.navigate('Import')}
-      />
+      <ImportButton />
     </EmptyState>
   );
 }

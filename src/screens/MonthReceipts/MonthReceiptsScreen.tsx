@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { EmptyState } from '../../components/EmptyState';
 import { Header } from '../../components/Header';
 import { HeadlineAmount } from '../../components/HeadlineAmount';
+import { ImportButton } from '../../components/ImportButton';
 import { List } from '../../components/List';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -18,10 +18,7 @@ import {
 import { spacing } from '../../libs/theme/layout';
 import type { ScreenProps } from '../../types/navigation';
 
-export function MonthReceiptsScreen({
-  navigation,
-  route,
-}: ScreenProps<'MonthReceipts'>) {
+export function MonthReceiptsScreen({ route }: ScreenProps<'MonthReceipts'>) {
   const { month } = route.params;
   const [period] = usePeriod();
   const query = useMonthReceipts(period, month);
@@ -36,10 +33,7 @@ export function MonthReceiptsScreen({
               title="No receipts here"
               message={`Your archive has nothing ${dates}. If you shopped then, import those receipts to fill the gap.`}
             >
-              <Button
-                label="Import receipt"
-                onPress={() => navigation.navigate('Import')}
-              />
+              <ImportButton />
             </EmptyState>
           ) : (
             <List

@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { Chevron } from '../../components/Chevron';
 import { DealText } from '../../components/DealText';
 import { Icon } from '../../components/Icon';
 import { ProductRow } from '../../components/ProductRow';
@@ -110,7 +111,7 @@ export function RepeatBuyCard({
         >
           <Row gap="xs">
             <Text variant="captionStrong">Price history</Text>
-            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} />
+            <Chevron direction={isExpanded ? 'up' : 'down'} />
           </Row>
         </Touchable>
       </Row>

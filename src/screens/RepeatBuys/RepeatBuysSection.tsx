@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { ImportButton } from '../../components/ImportButton';
 import { List } from '../../components/List';
 import { LockedFeature } from '../../components/LockedFeature';
 import { QueryView } from '../../components/QueryView';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { Text } from '../../components/Text';
-import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useRepeatBuys } from '../../hooks/useRepeatBuys';
 import { useRowLimit } from '../../hooks/useRowLimit';
 import { formatCount } from '../../libs/text';
@@ -22,17 +22,13 @@ const PLUS_FEATURES = [
 ];
 
 function NoRepeatBuys() {
-  const navigation = useAppNavigation();
   return (
     <EmptyState
       icon="repeat-outline"
       title="No repeat buys yet"
       message="Anything on two or more of your receipts shows up here, with its price history."
     >
-      <Button
-        label="Import receipt"
-        onPress={() => navigation.navigate('Import')}
-      />
+      <ImportButton />
     </EmptyState>
   );
 }
@@ -67,12 +63,7 @@ function RepeatBuyCards({
       }
       ListFooterComponent={
         repeatBuys.length < totalCount ? (
-          <Button
-            isCompact
-            variant="outlined"
-            label="Show more"
-            onPress={onShowMore}
-          />
+          <ShowMoreButton onPress={onShowMore} />
         ) : null
       }
     />

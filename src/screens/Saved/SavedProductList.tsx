@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { Footnote } from '../../components/Footnote';
+import { IconHeading } from '../../components/IconHeading';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { NotificationBanner } from '../../components/NotificationBanner';
@@ -11,7 +13,6 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { QUIET_HOURS_NOTICE } from '../../libs/alerts/deliveryTime';
 import { spacing } from '../../libs/theme/layout';
 import type { SavedEntry, SavedList } from '../../types/saved';
-import { EmptyIntroduction } from './EmptyIntroduction';
 import { SavedCard } from './SavedCard';
 import { Suggestions } from './Suggestions';
 
@@ -61,7 +62,16 @@ export function SavedProductList({ list }: { list: SavedList }) {
           />
         </View>
       }
-      ListEmptyComponent={<EmptyIntroduction action={addAction} />}
+      ListEmptyComponent={
+        <Column gap="sm" align="center" style={styles.empty}>
+          <IconHeading
+            icon="heart-outline"
+            title="Nothing saved yet"
+            message="Tap the heart on any product to get an alert when it goes on offer."
+          />
+          <Button icon="add" {...addAction} />
+        </Column>
+      }
       ListFooterComponent={
         <Column gap="sm">
           <Suggestions savedEntries={entries} />
@@ -83,4 +93,5 @@ export function SavedProductList({ list }: { list: SavedList }) {
 
 const styles = StyleSheet.create({
   header: { paddingBottom: spacing.sm },
+  empty: { padding: spacing.sm, paddingBottom: spacing.xl },
 });

@@ -1,21 +1,18 @@
-import { useState } from 'react';
-import { Button } from '../../components/Button';
 import { DividedRows } from '../../components/DividedRows';
 import { SectionHeader } from '../../components/SectionHeader';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { Column } from '../../components/Stack';
 import { WarehouseReceiptRow } from '../../components/WarehouseReceiptRow';
+import { useRowLimit } from '../../hooks/useRowLimit';
 import { usePeriod } from '../../hooks/useSettings';
 import { useReturns } from '../../hooks/useSpending';
 import { formatMoney } from '../../libs/money';
 import type { SpendSummary } from '../../types/spending';
 
-const INITIAL_ROW_COUNT = 5;
-const ADDITIONAL_ROW_COUNT = 20;
-
 export function ReturnList({ summary }: { summary: SpendSummary }) {
   const [period] = usePeriod();
-  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
-  const { data: receipts = [] } = useReturns(period, rowCount);
+  const { rowLimit, showMoreRows } = useRowLimit();
+  const { data: receipts = [] } = useReturns(period, rowLimit);
   return (
     <Column>
       <SectionHeader
@@ -27,13 +24,8 @@ export function ReturnList({ summary }: { summary: SpendSummary }) {
           <WarehouseReceiptRow key={receipt.id} receipt={receipt} />
         ))}
       </DividedRows>
-      {rowCount < summary.returnCount && (
-        <Button
-          isCompact
-          variant="outlined"
-          label="Show more"
-          onPress={() => setRowCount(rowCount + ADDITIONAL_ROW_COUNT)}
-        />
+      {rowLimit < summary.returnCount && (
+        <ShowMoreButton onPress={showMoreRows} />
       )}
     </Column>
   );

@@ -1,16 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../components/Banner';
-import { Chips } from '../../components/Chips';
-import { HeadlineAmount } from '../../components/HeadlineAmount';
 import { NoReceiptsState } from '../../components/NoReceiptsState';
 import { QueryView } from '../../components/QueryView';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Column } from '../../components/Stack';
+import { SpendOverview } from '../../components/SpendOverview';
 import { usePeriod } from '../../hooks/useSettings';
 import { useSpendingReport } from '../../hooks/useSpending';
 import { formatMoney } from '../../libs/money';
-import { periodOptions, periodPhrases } from '../../libs/spending/periods';
-import { formatSummaryDetail } from '../../libs/spending/summaryText';
 import { spacing } from '../../libs/theme/layout';
 import type { SpendingReport } from '../../types/spending';
 import { CategoryBreakdown } from './CategoryBreakdown';
@@ -46,7 +42,7 @@ function ReportSections({ report }: { report: SpendingReport }) {
 }
 
 export function SpendingSection() {
-  const [period, setPeriod] = usePeriod();
+  const [period] = usePeriod();
   const query = useSpendingReport(period);
   return (
     <QueryView query={query}>
@@ -58,18 +54,7 @@ export function SpendingSection() {
           />
         ) : (
           <ScrollContent contentContainerStyle={styles.content}>
-            <Column gap="sm">
-              <Chips
-                options={periodOptions}
-                value={period}
-                onChange={setPeriod}
-              />
-              <HeadlineAmount
-                label={`Spent ${periodPhrases[period]}`}
-                amount={report.total}
-                detail={formatSummaryDetail(report)}
-              />
-            </Column>
+            <SpendOverview summary={report} />
             <ReportSections report={report} />
           </ScrollContent>
         )
