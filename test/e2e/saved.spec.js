@@ -1,11 +1,7 @@
 import { buildOffer, buildReceipt } from '../support/builders';
+import { getFakeState, setFakeState } from './support/fakeState';
 import { expect, test } from './support/fixtures';
-import {
-  getFakeState,
-  openSavedTab,
-  PRODUCT,
-  setFakeState,
-} from './support/saved';
+import { openSavedTab, PRODUCT } from './support/saved';
 
 const { name } = PRODUCT;
 

@@ -14,11 +14,12 @@ test.describe.configure({ timeout: 300_000 });
 
 for (const [tourName, tour] of Object.entries(tours)) {
   test(`capture the ${tourName} tour`, async ({ app, page, retailer }) => {
-    await runTour(tour, { app, page, retailer }, async stateName => {
+    await runTour(tour, { app, page, retailer }, async (stateName, element) => {
       for (const viewport of VIEWPORTS) {
         for (const colorScheme of ['dark', 'light']) {
           await page.setViewportSize(viewport);
           await page.emulateMedia({ colorScheme });
+          await element.scrollIntoViewIfNeeded();
           await page.waitForTimeout(LAYOUT_DELAY_MS);
           await page.screenshot({
             path: `out/screenshots/${colorScheme}-${viewport.width}/${tourName}-${stateName}.png`,

@@ -22,17 +22,3 @@ export async function openSavedTab({ app, retailer }, products, receipts) {
   await saveProducts(app, products);
   await app.openTab('Saved');
 }
-
-export function getFakeState(page, fakeName) {
-  return page.evaluate(
-    name => window.devControls.device[name].store.getState(),
-    fakeName,
-  );
-}
-
-export function setFakeState(page, fakeName, state) {
-  return page.evaluate(
-    ([name, value]) => window.devControls.device[name].store.setState(value),
-    [fakeName, state],
-  );
-}

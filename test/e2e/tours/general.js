@@ -1,13 +1,19 @@
 import { openHousehold } from './household';
 
-export async function tourFirstRun({ app, visitState }) {
+export async function tourFirstRun({ app, page, visitState }) {
   await app.launchApp();
   await visitState('onboarding', 'Keep every receipt');
+  await page.evaluate(() => {
+    window.devControls.device.buildSettings.retailer = null;
+  });
   await app.pressButton('Import receipt');
   await app.pressButton('Back');
   await visitState('home', 'No receipts yet');
+  await app.pressButton('Connect account');
+  await visitState('sync-unavailable', "Account sync isn't available");
+  await app.pressButton('Back');
   await app.openTab('Receipts');
-  await visitState('receipts', 'Import receipt');
+  await visitState('receipts', 'grouped by warehouse');
   await app.selectOption('Spending');
   await visitState('spending', 'by month and by category');
   await app.openTab('Matches');

@@ -23,14 +23,14 @@ export const tours = {
   account: tourAccount,
 };
 
-/** Calls `inspectState(stateName)` at each state that the tour visits. */
+/** Calls `inspectState(stateName, element)` at each state that the tour visits. */
 export function runTour(tour, fixtures, inspectState) {
   /** Waits for `expectedText` and scrolls to it. */
   async function visitState(stateName, expectedText) {
     const element = fixtures.app.getByText(expectedText).first();
     await expect(element).toBeVisible();
     await element.scrollIntoViewIfNeeded();
-    await inspectState(stateName);
+    await inspectState(stateName, element);
   }
   return tour({ ...fixtures, visitState });
 }

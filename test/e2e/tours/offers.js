@@ -18,7 +18,8 @@ export async function tourOffers(fixtures) {
   await visitState('item', 'Price history');
   await app.pressButton('Back');
   await app.selectOption('Repeat buys');
-  await visitState('repeat-buys', 'Laundry Detergent');
+  await app.pressText('Price history');
+  await visitState('repeat-buys', 'Sampletown');
   await app.selectOption('Price adjustments');
   await visitState('adjustments', 'Show at counter');
   await app.pressText('Show at counter');
@@ -43,4 +44,16 @@ export async function tourOffline({ app, retailer, visitState }) {
   retailer.catalog.updateConfig({ behavior: 'serverError' });
   await app.setOnline(true);
   await visitState('failed-refresh', 'Retry');
+
+  retailer.catalog.configure({
+    behavior: 'normal',
+    offers: [buildOffer({ itemNumber: '999' })],
+  });
+  await app.pressButton('Retry');
+  await app.selectOption('Weekly');
+  await visitState('no-weekly-offers', 'No weekly offers');
+  await app.openTab('Matches');
+  await visitState('no-matches', 'Browse offers');
+  await app.selectOption('Repeat buys');
+  await visitState('no-repeat-buys', 'No repeat buys yet');
 }

@@ -1,3 +1,4 @@
+import { setFakeState } from '../support/fakeState';
 import { openHousehold } from './household';
 
 export async function tourFreeTier(fixtures) {
@@ -26,10 +27,7 @@ export async function tourFreeTier(fixtures) {
 
 export async function tourPaywall({ app, page, visitState }) {
   const setStoreBehavior = behavior =>
-    page.evaluate(
-      state => window.devControls.device.billing.store.setState(state),
-      { behavior },
-    );
+    setFakeState(page, 'billing', { behavior });
 
   await app.openHome();
   await app.pressButton('Settings');

@@ -1,4 +1,5 @@
 import { demoSavedProducts } from '../../../src/services/demo/savedProducts';
+import { setFakeState } from '../support/fakeState';
 import { openHousehold } from './household';
 
 export async function tourSaved(fixtures) {
@@ -6,6 +7,9 @@ export async function tourSaved(fixtures) {
   await openHousehold(fixtures);
   await app.openTab('Saved');
   await visitState('empty', 'You buy these often');
+  await app.pressText('Alert history');
+  await visitState('no-alerts', 'No alerts yet');
+  await app.pressButton('Go to Saved');
   await app.evaluateWithServices(
     ({ saved }, products) => Promise.all(products.map(saved.saveProduct)),
     demoSavedProducts,
@@ -33,14 +37,13 @@ export async function tourSaved(fixtures) {
   await app.pressText('Alert history');
   await visitState('alert-history', 'Paper Towels');
 
-  await page.evaluate(() =>
-    window.devControls.device.notifications.store.setState({
-      permission: 'denied',
-    }),
-  );
+  await setFakeState(page, 'notifications', { permission: 'denied' });
+  await setFakeState(page, 'camera', { access: 'denied' });
   await page.reload();
   await app.openTab('Saved');
   await visitState('permission-denied', 'Open settings');
+  await app.pressText('Add barcode');
+  await visitState('camera-denied', 'Camera access is off');
 }
 
 export async function tourSearch(fixtures) {
