@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { ErrorState } from '../components/ErrorState';
 import { Screen } from '../components/Screen';
 
@@ -10,11 +10,7 @@ interface Props {
 }
 
 export function ScreenErrorBoundary({ fallbackHeader, children }: Props) {
-  function renderFallback({
-    resetErrorBoundary,
-  }: {
-    resetErrorBoundary(): void;
-  }) {
+  function renderFallback({ resetErrorBoundary }: FallbackProps) {
     return (
       <Screen header={fallbackHeader}>
         <ErrorState onRetry={resetErrorBoundary} />

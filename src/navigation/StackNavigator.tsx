@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { Header } from '../components/Header';
 import { useSettings } from '../hooks/useSettings';
 import { AboutScreen } from '../screens/About/AboutScreen';
 import { AccountScreen } from '../screens/Account/AccountScreen';
@@ -25,8 +24,7 @@ import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { UsageScreen } from '../screens/Usage/UsageScreen';
 import type { StackParamList } from '../types/navigation';
-import { DemoGuard } from './DemoGuard';
-import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { StackScreenLayout } from './StackScreenLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
@@ -38,9 +36,7 @@ interface ScreenLayoutProps {
 
 function renderScreenLayout({ route, children }: ScreenLayoutProps) {
   return (
-    <ScreenErrorBoundary fallbackHeader={<Header title="Haulbook" />}>
-      <DemoGuard routeName={route.name}>{children}</DemoGuard>
-    </ScreenErrorBoundary>
+    <StackScreenLayout routeName={route.name}>{children}</StackScreenLayout>
   );
 }
 
