@@ -24,7 +24,8 @@ export function Badge({ label, tone = 'accent' }: Props) {
 const styles = StyleSheet.create({
   badge: {
     paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    // No taller than a line of body text, so that a badge adds no height to its row.
+    paddingVertical: 3,
     borderRadius: radius.card,
     maxWidth: '100%',
   },

@@ -1,11 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { spacing } from '../libs/theme/layout';
+import { preventDateBreaks } from '../libs/theme/lineBreaks';
 import { toneColors, type Tone } from '../libs/theme/tones';
+import { AdaptiveRow } from './AdaptiveRow';
 import { Button, type ButtonAction } from './Button';
 import { Card } from './Card';
 import { Chevron } from './Chevron';
 import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
 
 interface Props {
@@ -31,11 +33,18 @@ export function Banner({
     <Card color={tone === 'neutral' ? 'card' : background} onPress={onPress}>
       <Row gap="md">
         <Icon name={icon} size={22} color={foreground} />
-        <Column fill>
+        <AdaptiveRow
+          trailing={
+            action && (
+              <Button variant="link" {...action} style={styles.action} />
+            )
+          }
+        >
           <Text variant={message ? 'bodyStrong' : 'body'}>{title}</Text>
-          {message ? <Text variant="caption">{message}</Text> : null}
-        </Column>
-        {action && <Button variant="link" {...action} style={styles.action} />}
+          {message ? (
+            <Text variant="caption">{preventDateBreaks(message)}</Text>
+          ) : null}
+        </AdaptiveRow>
         {onPress && <Chevron />}
       </Row>
     </Card>
@@ -43,5 +52,5 @@ export function Banner({
 }
 
 const styles = StyleSheet.create({
-  action: { maxWidth: '45%', marginVertical: -spacing.sm },
+  action: { marginVertical: -spacing.sm },
 });

@@ -10,11 +10,11 @@ import { Text } from './Text';
 
 interface Props {
   barcode: DisplayedBarcode;
-  barHeight?: number;
+  barHeight: number;
 }
 
 /** Black on white in both themes, as wide as its parent, with the value below. */
-export function BarcodeView({ barcode, barHeight = 150 }: Props) {
+export function BarcodeView({ barcode, barHeight }: Props) {
   const { colors } = useTheme();
   const { width: viewWidth, onLayout } = useLayoutWidth();
   const caption = barcode.caption ?? barcode.value;
@@ -39,6 +39,7 @@ export function BarcodeView({ barcode, barHeight = 150 }: Props) {
         variant="bodyStrong"
         color="black"
         align="center"
+        maxFontSizeMultiplier={1.4}
         style={styles.value}
       >
         {caption}

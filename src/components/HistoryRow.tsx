@@ -7,8 +7,9 @@ import { spacing } from '../libs/theme/layout';
 import { formatWarehouseName } from '../libs/warehouse';
 import type { PriceEntry, ReceiptEntry } from '../types/item';
 import type { ItemNumber } from '../types/primitives';
+import { AdaptiveRow } from './AdaptiveRow';
 import { Chevron } from './Chevron';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -34,7 +35,15 @@ export function HistoryRow({ itemNumber, entry }: Props) {
       }
     >
       <Row gap="sm" style={styles.row}>
-        <Column fill>
+        <AdaptiveRow
+          trailing={
+            amount ? (
+              <Text isNumeric variant="bodyStrong">
+                {amount}
+              </Text>
+            ) : null
+          }
+        >
           <Row wrap align="baseline" style={styles.heading}>
             <Text style={styles.date}>
               {formatDate(receipt.purchaseDate, today)}
@@ -42,12 +51,7 @@ export function HistoryRow({ itemNumber, entry }: Props) {
             <Text variant="caption">{formatWarehouseName(receipt)}</Text>
           </Row>
           {notes ? <Text variant="caption">{notes}</Text> : null}
-        </Column>
-        {amount ? (
-          <Text isNumeric variant="bodyStrong">
-            {amount}
-          </Text>
-        ) : null}
+        </AdaptiveRow>
         <Chevron />
       </Row>
     </Touchable>

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ColorName } from '../libs/theme/colors';
 import { sizes, spacing } from '../libs/theme/layout';
+import { AdaptiveRow } from './AdaptiveRow';
 import { Chevron } from './Chevron';
 import { Icon, type IconName } from './Icon';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -36,22 +37,20 @@ export function ListRow({
   const content = (
     <Row gap="md" style={styles.row}>
       {icon && <Icon name={icon} size={22} color={color} />}
-      <Column fill>
+      <AdaptiveRow
+        trailing={
+          value ? (
+            <Text isNumeric color="secondaryText">
+              {value}
+            </Text>
+          ) : null
+        }
+      >
         <Text variant="bodyStrong" color={color}>
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-      </Column>
-      {value ? (
-        <Text
-          isNumeric
-          color="secondaryText"
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </Text>
-      ) : null}
+      </AdaptiveRow>
       {trailing || (hasChevron && <Chevron />)}
     </Row>
   );
@@ -64,5 +63,4 @@ export function ListRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.button, paddingVertical: spacing.sm + 2 },
-  value: { maxWidth: '45%' },
 });

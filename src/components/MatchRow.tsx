@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { useAppNavigation } from '../hooks/useAppNavigation';
 import { useToday } from '../hooks/useToday';
 import { formatDate } from '../libs/dateFormat';
@@ -23,6 +24,7 @@ function formatReason(match: Match, today: LocalDate): string {
 
 interface Props {
   match: Match;
+  /** Adds the heart below the price, and a line with the item number. */
   canSave?: boolean;
 }
 
@@ -30,6 +32,7 @@ export function MatchRow({ match, canSave = false }: Props) {
   const navigation = useAppNavigation();
   const today = useToday();
   const { offer, itemNumber, isReturned } = match;
+  const offerEnd = formatOfferEnd(offer, today);
   const badgeLabels = [
     ...(isReturned ? ['Returned'] : []),
     ...listRestrictions(offer),
@@ -38,16 +41,14 @@ export function MatchRow({ match, canSave = false }: Props) {
     <ProductRow
       category={match.category}
       title={offer.name}
-      details={[formatReason(match, today)]}
-      badges={
-        badgeLabels.length > 0 &&
-        badgeLabels.map(label => (
-          <Badge key={label} tone="neutral" label={label} />
-        ))
-      }
-      trailing={
-        <DealText offer={offer} caption={formatOfferEnd(offer, today)} />
-      }
+      details={compact([
+        formatReason(match, today),
+        canSave && joinDetails(`#${itemNumber}`, offerEnd),
+      ])}
+      badges={badgeLabels.map(label => (
+        <Badge key={label} tone="neutral" label={label} />
+      ))}
+      trailing={<DealText offer={offer} caption={canSave ? null : offerEnd} />}
       accessory={
         canSave && <SaveButton itemNumber={itemNumber} name={offer.name} />
       }

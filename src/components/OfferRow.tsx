@@ -30,13 +30,11 @@ export function OfferRow({ offer, category, isPurchased }: OfferListEntry) {
         joinDetails(formatOfferDates(offer, today), formatLimit(offer)),
       ]}
       badges={
-        (isPurchased || start || region) && (
-          <>
-            {isPurchased && <Badge label="You buy this" />}
-            {start && <Badge tone="neutral" label={start} />}
-            {region && <Badge tone="neutral" label={region} />}
-          </>
-        )
+        <>
+          {isPurchased && <Badge label="You buy this" />}
+          {start && <Badge tone="neutral" label={start} />}
+          {region && <Badge tone="neutral" label={region} />}
+        </>
       }
       trailing={<DealText offer={offer} caption={formatRegularPrice(offer)} />}
       {...(itemNumber !== null && {

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -8,6 +8,9 @@ import {
 import { spacing } from '../libs/theme/layout';
 import { Row, type StackProps } from './Stack';
 import { Touchable } from './Touchable';
+
+/** Leaves the end of the previous option in view. */
+const SELECTED_OPTION_INSET = 64;
 
 export interface SelectionProps<Value extends string> {
   options: readonly { value: Value; label: string }[];
@@ -21,7 +24,7 @@ interface Props<Value extends string> extends SelectionProps<Value> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A single-choice row that scrolls when large text makes it overflow. */
+/** A single-choice row that scrolls its selected option into view. */
 export function OptionScroller<Value extends string>({
   options,
   value,
@@ -30,8 +33,19 @@ export function OptionScroller<Value extends string>({
   renderOption,
   style,
 }: Props<Value>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = offsets[value] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, selectedOffset - SELECTED_OPTION_INSET),
+    });
+  }, [selectedOffset]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       alwaysBounceHorizontal={false}
@@ -45,6 +59,9 @@ export function OptionScroller<Value extends string>({
             role="tab"
             aria-selected={option.value === value}
             onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setOffsets(current => ({ ...current, [option.value]: layout.x }))
+            }
           >
             {renderOption(option.label, option.value === value)}
           </Touchable>

@@ -4,6 +4,7 @@ import { describeQuantity } from '../libs/receipts/captions';
 import { joinDetails } from '../libs/text';
 import type { Category } from '../types/category';
 import type { ParsedLine } from '../types/receipt';
+import { AdaptiveRow } from './AdaptiveRow';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -42,11 +43,13 @@ export function ReceiptLine({ line, previousLine, category }: Props) {
   }
   return (
     <Column>
-      <Row gap="md" align="flex-start">
-        <Column fill>
+      <Row>
+        <AdaptiveRow
+          align="flex-start"
+          trailing={<Text isNumeric>{formatMoney(line.lineTotal)}</Text>}
+        >
           <Text variant="bodyStrong">{line.name || 'Unnamed item'}</Text>
-        </Column>
-        <Text isNumeric>{formatMoney(line.lineTotal)}</Text>
+        </AdaptiveRow>
       </Row>
       <Text variant="caption">
         {joinDetails(

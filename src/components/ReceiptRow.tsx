@@ -5,9 +5,10 @@ import { describeContents, describeKind } from '../libs/receipts/captions';
 import { formatCount } from '../libs/text';
 import { spacing } from '../libs/theme/layout';
 import type { ReceiptSummary } from '../types/archive';
+import { AdaptiveRow } from './AdaptiveRow';
 import { Badge } from './Badge';
-import { Icon } from './Icon';
-import { Column, Row } from './Stack';
+import { Chevron } from './Chevron';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,7 +27,18 @@ export function ReceiptRowContent({
   const kindLabel = describeKind(receipt);
   return (
     <Row gap="sm" style={styles.row}>
-      <Column fill style={styles.description}>
+      <AdaptiveRow
+        trailing={
+          <Text
+            isNumeric
+            variant="bodyStrong"
+            color={hiddenFromTotals ? 'secondaryText' : 'ink'}
+            style={hiddenFromTotals && styles.excluded}
+          >
+            {formatMoney(receipt.total)}
+          </Text>
+        }
+      >
         <Row wrap style={styles.heading}>
           <Text variant="bodyStrong">
             {formatFullDate(receipt.purchaseDate)}
@@ -38,16 +50,8 @@ export function ReceiptRowContent({
           )}
         </Row>
         <Text variant="caption">{caption}</Text>
-      </Column>
-      <Text
-        isNumeric
-        variant="bodyStrong"
-        color={hiddenFromTotals ? 'secondaryText' : 'ink'}
-        style={hiddenFromTotals && styles.excluded}
-      >
-        {formatMoney(receipt.total)}
-      </Text>
-      <Icon name="chevron-forward" size={18} color="secondaryText" />
+      </AdaptiveRow>
+      <Chevron />
     </Row>
   );
 }
@@ -65,7 +69,6 @@ export function ReceiptRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
-  description: { gap: 2 },
-  heading: { columnGap: spacing.sm, rowGap: 2 },
+  heading: { columnGap: spacing.sm, rowGap: 2, marginBottom: 2 },
   excluded: { textDecorationLine: 'line-through' },
 });

@@ -1,3 +1,4 @@
+import { useEntitlement } from '../hooks/useEntitlement';
 import { LockedFeature } from './LockedFeature';
 
 const FEATURES = [
@@ -8,11 +9,16 @@ const FEATURES = [
 
 /** The body of Saved and its subscreens without Plus. */
 export function SavedLocked() {
+  const hasExpired = useEntitlement().status === 'expired';
   return (
     <LockedFeature
       icon="heart-outline"
       title="Saved is part of Plus"
-      message="Keep an eye on the products you care about. Anything you saved before is kept, and stays in your backups."
+      message={
+        hasExpired
+          ? 'Anything you saved is kept, and stays in your backups.'
+          : 'Keep an eye on the products you care about.'
+      }
       features={FEATURES}
     />
   );

@@ -43,7 +43,10 @@ export function Screen({ header, children, footer }: Props) {
           <Toast />
         </Column>
         {footer ? (
-          <Column gap="sm" style={styles.footer}>
+          <Column
+            gap="sm"
+            style={[styles.footer, { borderColor: colors.hairline }]}
+          >
             {footer}
           </Column>
         ) : null}
@@ -59,5 +62,5 @@ const styles = StyleSheet.create({
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
   },
-  footer: { padding: spacing.lg, paddingTop: spacing.md },
+  footer: { padding: spacing.lg, paddingTop: spacing.md, borderTopWidth: 1 },
 });

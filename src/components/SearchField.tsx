@@ -23,6 +23,7 @@ export function SearchField({ value, onChange, ...inputProps }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.4}
         maxLength={MAX_QUERY_LENGTH}
         value={value}
         onChangeText={onChange}

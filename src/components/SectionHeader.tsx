@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { sizes } from '../libs/theme/layout';
+import { sizes, spacing } from '../libs/theme/layout';
 import { Button, type ButtonAction } from './Button';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -12,7 +12,7 @@ interface Props {
 
 export function SectionHeader({ title, caption, action }: Props) {
   return (
-    <Row gap="md" justify="space-between" style={styles.header}>
+    <Row wrap justify="space-between" style={styles.header}>
       <Text role="heading" variant="title" style={styles.title}>
         {title}
       </Text>
@@ -23,6 +23,10 @@ export function SectionHeader({ title, caption, action }: Props) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.touchTarget },
-  title: { flexShrink: 1 },
+  header: {
+    minHeight: sizes.touchTarget,
+    alignContent: 'center',
+    columnGap: spacing.md,
+  },
+  title: { flexShrink: 1, paddingVertical: spacing.sm },
 });

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useBreakpoints } from '../hooks/useBreakpoints';
 import { useTheme } from '../hooks/useTheme';
 import { radius, spacing } from '../libs/theme/layout';
+import { preventDateBreaks } from '../libs/theme/lineBreaks';
 import type { DisplayedBarcode } from '../types/barcode';
 import { BarcodeView } from './BarcodeView';
 import { DashedDivider } from './Divider';
@@ -36,13 +38,14 @@ function Perforation() {
 }
 
 export function Ticket({ caption, title, headline, barcode, children }: Props) {
+  const { isNarrow } = useBreakpoints();
   const { colors } = useTheme();
   return (
     <View style={[styles.ticket, { backgroundColor: colors.card }]}>
       <Column gap="lg" style={styles.details}>
         <Column gap="xs">
           <Text variant="caption" align="center">
-            {caption}
+            {preventDateBreaks(caption)}
           </Text>
           <Text variant="subtitle" align="center">
             {title}
@@ -57,7 +60,7 @@ export function Ticket({ caption, title, headline, barcode, children }: Props) {
         <>
           <Perforation />
           <View style={styles.barcode}>
-            <BarcodeView barcode={barcode} />
+            <BarcodeView barcode={barcode} barHeight={isNarrow ? 104 : 150} />
           </View>
         </>
       )}

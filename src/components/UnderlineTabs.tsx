@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useBreakpoints } from '../hooks/useBreakpoints';
 import { useTheme } from '../hooks/useTheme';
 import { spacing } from '../libs/theme/layout';
 import { Divider } from './Divider';
@@ -10,17 +11,18 @@ export function UnderlineTabs<Value extends string>(
   props: SelectionProps<Value>,
 ) {
   const { colors } = useTheme();
+  const { isNarrow } = useBreakpoints();
   return (
     <View>
       <OptionScroller
         {...props}
-        gap="xl"
+        gap={isNarrow ? 'lg' : 'xl'}
         renderOption={(label, isSelected) => (
           <View
             style={[styles.tab, isSelected && { borderColor: colors.accent }]}
           >
             <Text
-              variant="bodyStrong"
+              variant={isNarrow ? 'captionStrong' : 'bodyStrong'}
               color={isSelected ? 'accentText' : 'secondaryText'}
             >
               {label}
@@ -35,6 +37,7 @@ export function UnderlineTabs<Value extends string>(
 
 const styles = StyleSheet.create({
   tab: {
+    flexGrow: 1,
     paddingTop: spacing.md,
     paddingBottom: spacing.md - 3,
     borderBottomWidth: 3,

@@ -11,7 +11,7 @@ export function usePlan() {
   });
 }
 
-export type StoreAction = 'purchase' | 'restore';
+type StoreAction = 'purchase' | 'restore';
 
 /** The entitlement service, not this mutation, applies the result. */
 export function useStoreAction() {

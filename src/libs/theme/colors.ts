@@ -23,7 +23,7 @@ const light = {
   white: '#FFFFFF',
 };
 
-export type Colors = typeof light;
+type Colors = typeof light;
 export type ColorName = keyof Colors;
 
 const dark: Colors = {

@@ -7,7 +7,6 @@ import { Figure } from '../../components/Figure';
 import { ProductRow } from '../../components/ProductRow';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { dismissToast } from '../../hooks/toastStore';
 import { useUnmarkCandidate } from '../../hooks/useAdjustments';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useToday } from '../../hooks/useToday';
@@ -22,6 +21,7 @@ import { formatMoney } from '../../libs/money';
 import { formatLimit, formatRegion } from '../../libs/offers/offerText';
 import { joinDetails } from '../../libs/text';
 import { spacing } from '../../libs/theme/layout';
+import { preventDateBreaks } from '../../libs/theme/lineBreaks';
 import { formatWarehouseName } from '../../libs/warehouse';
 import type { AdjustmentCandidate } from '../../types/adjustment';
 
@@ -34,12 +34,6 @@ function UnmarkedDetails({ candidate }: Props) {
   const today = useToday();
   const { id, offer, paid, daysLeft, standing } = candidate;
   const difference = formatDifference(candidate);
-
-  function openTicket() {
-    // The previous ticket's toast would read as if it were about this one.
-    dismissToast();
-    navigation.navigate('CounterTicket', { candidateId: id });
-  }
 
   return (
     <Column gap="md">
@@ -59,7 +53,9 @@ function UnmarkedDetails({ candidate }: Props) {
         <Column gap="xs" align="flex-start" style={styles.deadline}>
           <Badge label={formatDaysLeft(daysLeft)} />
           <Text variant="caption">
-            {joinDetails(formatDeadline(candidate, today), formatLimit(offer))}
+            {preventDateBreaks(
+              joinDetails(formatDeadline(candidate, today), formatLimit(offer)),
+            )}
           </Text>
         </Column>
         <Button
@@ -67,7 +63,9 @@ function UnmarkedDetails({ candidate }: Props) {
           variant="outlined"
           label="Show at counter"
           accessibilityLabel={`Show at counter: ${offer.name}`}
-          onPress={openTicket}
+          onPress={() =>
+            navigation.navigate('CounterTicket', { candidateId: id })
+          }
         />
       </Row>
     </Column>

@@ -9,6 +9,7 @@ import { SpendOverview } from '../../components/SpendOverview';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useIsDemo } from '../../hooks/appStore';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { usePeriod } from '../../hooks/useSettings';
 import { useCoverage, useSpendSummary } from '../../hooks/useSpending';
 import { spacing } from '../../libs/theme/layout';
@@ -25,7 +26,7 @@ function EmptyHome() {
       </View>
       <NoReceiptsState
         icon="receipt-outline"
-        message="Add one to see what you spend and which current offers touch what you buy."
+        message="Add one to see what you spend and which of your items are on offer."
       />
     </>
   );
@@ -33,6 +34,7 @@ function EmptyHome() {
 
 export function HomeScreen() {
   const navigation = useAppNavigation();
+  const { isNarrow } = useBreakpoints();
   const [period] = usePeriod();
   const isDemo = useIsDemo();
   const coverageQuery = useCoverage();
@@ -53,7 +55,7 @@ export function HomeScreen() {
                     action={
                       <Button
                         isCompact
-                        icon="add"
+                        icon={isNarrow ? undefined : 'add'}
                         label="Import"
                         onPress={() => navigation.navigate('Import')}
                       />

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { Badge } from '../../components/Badge';
 import { Chevron } from '../../components/Chevron';
 import { Column, Row } from '../../components/Stack';
@@ -98,15 +99,20 @@ interface Props {
 export function BatchRowView({ row, onOpenEntry }: Props) {
   const description = <Description {...describeRow(row)} />;
   if (row.type !== 'receipt') {
-    return description;
+    return <Column style={styles.row}>{description}</Column>;
   }
   return (
     <Touchable onPress={() => onOpenEntry(row.entry)}>
-      <Row gap="sm">
-        <Column fill>{description}</Column>
-        <Text isNumeric variant="bodyStrong">
-          {formatMoney(row.entry.receipt.total)}
-        </Text>
+      <Row gap="sm" style={styles.row}>
+        <AdaptiveRow
+          trailing={
+            <Text isNumeric variant="bodyStrong">
+              {formatMoney(row.entry.receipt.total)}
+            </Text>
+          }
+        >
+          {description}
+        </AdaptiveRow>
         <Chevron />
       </Row>
     </Touchable>
@@ -114,7 +120,8 @@ export function BatchRowView({ row, onOpenEntry }: Props) {
 }
 
 const styles = StyleSheet.create({
-  description: { gap: 2, paddingVertical: spacing.md },
+  row: { paddingVertical: spacing.md },
+  description: { gap: 2 },
   heading: { columnGap: spacing.sm, rowGap: 2 },
   title: { maxWidth: '100%' },
 });

@@ -73,6 +73,6 @@ export function PasteStep({ text, onChangeText, onReview, onBack }: Props) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  content: { padding: spacing.lg },
   input: { flex: 1, paddingTop: spacing.md, textAlignVertical: 'top' },
 });

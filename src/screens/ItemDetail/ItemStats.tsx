@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { Figure } from '../../components/Figure';
 import { Row } from '../../components/Stack';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { formatInterval, formatMills } from '../../libs/prices/priceText';
 import { formatCount } from '../../libs/text';
 import { spacing } from '../../libs/theme/layout';
@@ -14,6 +15,7 @@ interface Props {
 }
 
 export function ItemStats({ purchaseCount, history }: Props) {
+  const { isNarrow } = useBreakpoints();
   const { cadence, series } = history;
   const stats = compact([
     {
@@ -30,7 +32,7 @@ export function ItemStats({ purchaseCount, history }: Props) {
     },
   ]);
   return (
-    <Row wrap gap="sm" align="stretch">
+    <Row wrap gap={isNarrow ? 'xs' : 'sm'} align="stretch">
       {stats.map(stat => (
         <Card key={stat.label} style={styles.card}>
           <Figure {...stat} />

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
 import { Card } from '../../components/Card';
 import { DealText } from '../../components/DealText';
-import { Column, Row } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useToday } from '../../hooks/useToday';
 import {
@@ -30,8 +30,12 @@ export function OfferCard({ offer, comparison }: ItemOffer) {
   const isValid = isOfferValid(offer, today);
   return (
     <Card color={isValid ? 'accentWash' : 'card'}>
-      <Row accessible gap="md">
-        <Column fill>
+      <Row accessible>
+        <AdaptiveRow
+          trailing={
+            <DealText offer={offer} caption={formatIncludedDiscount(offer)} />
+          }
+        >
           <Text variant="bodyStrong">
             {isValid ? 'On offer' : 'Coming soon'} {describeChannels(offer)}
           </Text>
@@ -50,15 +54,8 @@ export function OfferCard({ offer, comparison }: ItemOffer) {
               {formatComparison(comparison)}
             </Text>
           )}
-        </Column>
-        <Column align="flex-end" style={styles.deal}>
-          <DealText offer={offer} caption={formatIncludedDiscount(offer)} />
-        </Column>
+        </AdaptiveRow>
       </Row>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  deal: { maxWidth: '40%' },
-});

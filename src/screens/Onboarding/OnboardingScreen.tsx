@@ -8,6 +8,7 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { enterDemo } from '../../hooks/appStore';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { useSetSetting } from '../../hooks/useSettings';
 import { INDEPENDENCE_DISCLAIMER } from '../../libs/disclaimers';
 import { spacing } from '../../libs/theme/layout';
@@ -15,6 +16,9 @@ import type { ScreenProps, StackParamList } from '../../types/navigation';
 
 export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   const setCompleted = useSetSetting('hasCompletedOnboarding');
+  const { isNarrow } = useBreakpoints();
+  const circleSize = isNarrow ? 80 : 140;
+  const gap = isNarrow ? 'lg' : 'xl';
 
   /** Opens `route` over Home, so that finishing or cancelling it ends there. */
   function openOverHome(route: {
@@ -33,10 +37,10 @@ export function OnboardingScreen({ navigation }: ScreenProps<'Onboarding'>) {
   return (
     <Screen>
       <ScrollContent>
-        <Column gap="xl" justify="center" style={styles.introduction}>
-          <Column gap="xl" align="center">
-            <IconCircle size={140}>
-              <Logo size={72} />
+        <Column gap={gap} justify="center" style={styles.introduction}>
+          <Column gap={gap} align="center">
+            <IconCircle size={circleSize}>
+              <Logo size={circleSize / 2} />
             </IconCircle>
             <Text role="heading" variant="headline" align="center">
               {'Keep every receipt.\nSpot the price drops.'}

@@ -44,7 +44,7 @@ export function StoredLine({
       {line.kind === 'product' ? (
         <>
           <Touchable
-            onPress={() => navigation.push('ItemDetail', { itemNumber })}
+            onPress={() => navigation.navigate('ItemDetail', { itemNumber })}
             style={styles.content}
           >
             {content}

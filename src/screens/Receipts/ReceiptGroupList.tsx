@@ -85,5 +85,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingBottom: sizes.button + 2 * spacing.xl,
   },
-  separator: { paddingHorizontal: spacing.lg },
+  // Adds no height: FlashList ignores a 1 px change, and the next row would cover it.
+  separator: { marginTop: -1, paddingHorizontal: spacing.lg },
 });

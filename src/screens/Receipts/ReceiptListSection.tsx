@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
+import { NoReceiptsState } from '../../components/NoReceiptsState';
 import { QueryView } from '../../components/QueryView';
 import { useToastStore } from '../../hooks/toastStore';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -8,39 +8,30 @@ import { useReceiptGroups } from '../../hooks/useArchive';
 import { floatingShadow, spacing } from '../../libs/theme/layout';
 import { ReceiptGroupList } from './ReceiptGroupList';
 
-function FloatingImportButton({ onPress }: { onPress(): void }) {
+function FloatingImportButton() {
+  const navigation = useAppNavigation();
   const hasToast = useToastStore(state => state.toast !== null);
   return (
     <Button
       icon="add"
       label="Import"
-      onPress={onPress}
+      onPress={() => navigation.navigate('Import')}
       style={[styles.floatingButton, hasToast && styles.aboveToast]}
     />
   );
 }
 
 export function ReceiptListSection() {
-  const navigation = useAppNavigation();
   const { query, toggleGroup, loadMore } = useReceiptGroups();
-  const openImport = () => navigation.navigate('Import');
 
   return (
     <QueryView query={query}>
       {({ groups }) =>
         groups.length === 0 ? (
-          <EmptyState
-            icon="receipt-outline"
-            title="Your archive is empty"
+          <NoReceiptsState
+            icon="archive-outline"
             message="Receipts that you import stay on this phone for good, grouped by warehouse."
-          >
-            <Button label="Import receipt" onPress={openImport} />
-            <Button
-              variant="outlined"
-              label="Connect account"
-              onPress={() => navigation.navigate('Account')}
-            />
-          </EmptyState>
+          />
         ) : (
           <>
             <ReceiptGroupList
@@ -48,7 +39,7 @@ export function ReceiptListSection() {
               onToggleGroup={toggleGroup}
               onEndReached={loadMore}
             />
-            <FloatingImportButton onPress={openImport} />
+            <FloatingImportButton />
           </>
         )
       }

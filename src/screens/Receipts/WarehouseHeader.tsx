@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Column, Row } from '../../components/Stack';
+import { AdaptiveRow } from '../../components/AdaptiveRow';
+import { Chevron } from '../../components/Chevron';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatCount } from '../../libs/text';
@@ -21,23 +22,25 @@ export function WarehouseHeader({ group, onToggle }: Props) {
       style={styles.header}
     >
       <Row gap="sm">
-        <Column fill>
+        <AdaptiveRow
+          trailing={
+            <Text variant="caption">
+              {formatCount(group.receiptCount, 'receipt')}
+            </Text>
+          }
+        >
           <Text variant="title">{formatWarehouse(group)}</Text>
-        </Column>
-        <Text variant="caption" align="right" style={styles.count}>
-          {formatCount(group.receiptCount, 'receipt')}
-        </Text>
-        <Icon
-          name={group.isFolded ? 'chevron-down' : 'chevron-up'}
-          size={18}
-          color="secondaryText"
-        />
+        </AdaptiveRow>
+        <Chevron direction={group.isFolded ? 'down' : 'up'} />
       </Row>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { marginTop: spacing.sm, paddingHorizontal: spacing.lg },
-  count: { maxWidth: '40%' },
+  header: {
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Chevron } from '../../components/Chevron';
-import { DealText } from '../../components/DealText';
+import { DatedDealText } from '../../components/DatedDealText';
 import { Icon } from '../../components/Icon';
 import { ProductRow } from '../../components/ProductRow';
 import { Row } from '../../components/Stack';
@@ -14,7 +14,7 @@ import { PAGE_SIZE } from '../../hooks/useRowLimit';
 import { useToday } from '../../hooks/useToday';
 import { formatDate } from '../../libs/dateFormat';
 import { formatMoney } from '../../libs/money';
-import { formatOfferEnd, listRestrictions } from '../../libs/offers/offerText';
+import { listRestrictions } from '../../libs/offers/offerText';
 import { formatInterval } from '../../libs/prices/priceText';
 import { formatCount, joinDetails } from '../../libs/text';
 import { spacing } from '../../libs/theme/layout';
@@ -35,9 +35,8 @@ function listDetails(repeatBuy: RepeatBuy, today: LocalDate): string[] {
 }
 
 function Price({ offer, lastPaid }: RepeatBuy) {
-  const today = useToday();
   return offer ? (
-    <DealText offer={offer} caption={formatOfferEnd(offer, today)} />
+    <DatedDealText offer={offer} />
   ) : (
     <>
       <Text isNumeric variant="bodyStrong">

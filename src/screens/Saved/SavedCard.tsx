@@ -6,10 +6,13 @@ import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useBreakpoints } from '../../hooks/useBreakpoints';
 import { spacing } from '../../libs/theme/layout';
-import { ProductSummary, type ProductSummaryProps } from './ProductSummary';
+import type { SavedEntry } from '../../types/saved';
+import { ProductSummary } from './ProductSummary';
 
-export function SavedCard({ entry, isNarrow }: ProductSummaryProps) {
+export function SavedCard({ entry }: { entry: SavedEntry }) {
+  const { isNarrow } = useBreakpoints();
   const navigation = useAppNavigation();
   const { itemNumber, displayName, barcode } = entry;
   const barcodeLabel = barcode ? 'Show barcode' : 'Add barcode';
@@ -18,7 +21,7 @@ export function SavedCard({ entry, isNarrow }: ProductSummaryProps) {
     <Card style={styles.card}>
       <Row align="flex-start">
         <Column fill>
-          <ProductSummary entry={entry} isNarrow={isNarrow} />
+          <ProductSummary entry={entry} />
         </Column>
         <View style={styles.editButton}>
           <IconButton

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { Footnote } from '../../components/Footnote';
@@ -16,9 +15,6 @@ import type { SavedEntry, SavedList } from '../../types/saved';
 import { SavedCard } from './SavedCard';
 import { Suggestions } from './Suggestions';
 
-/** At the default text size, the width that a name and a price need side by side. */
-const MIN_REGULAR_WIDTH = 360;
-
 /** A string is a section title. */
 type ListItem = string | SavedEntry;
 
@@ -28,8 +24,6 @@ function createSection(title: string, entries: SavedEntry[]): ListItem[] {
 
 export function SavedProductList({ list }: { list: SavedList }) {
   const navigation = useAppNavigation();
-  const [width, setWidth] = useState(MIN_REGULAR_WIDTH);
-  const isNarrow = width / PixelRatio.getFontScale() < MIN_REGULAR_WIDTH;
   const entries = [...list.onOffer, ...list.watching];
   const addAction = {
     label: 'Add product',
@@ -43,7 +37,6 @@ export function SavedProductList({ list }: { list: SavedList }) {
         ...createSection('Watching', list.watching),
       ]}
       keyExtractor={item => (typeof item === 'string' ? item : item.itemNumber)}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       getItemType={item => typeof item}
       renderItem={({ item, index }) =>
         typeof item === 'string' ? (
@@ -52,7 +45,7 @@ export function SavedProductList({ list }: { list: SavedList }) {
             action={index === 0 ? addAction : undefined}
           />
         ) : (
-          <SavedCard entry={item} isNarrow={isNarrow} />
+          <SavedCard entry={item} />
         )
       }
       ListHeaderComponent={

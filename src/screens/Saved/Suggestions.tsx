@@ -1,4 +1,5 @@
 import { differenceBy } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
 import { DividedRows } from '../../components/DividedRows';
 import { ProductRow } from '../../components/ProductRow';
 import { SaveButton } from '../../components/SaveButton';
@@ -28,7 +29,7 @@ export function Suggestions({ savedEntries }: { savedEntries: SavedEntry[] }) {
       <SectionHeader title="You buy these often" />
       <DividedRows>
         {suggestions.map(({ itemNumber, name, category, purchaseCount }) => (
-          <Row key={itemNumber}>
+          <Row key={itemNumber} style={styles.row}>
             <Column fill>
               <ProductRow
                 category={category}
@@ -46,3 +47,8 @@ export function Suggestions({ savedEntries }: { savedEntries: SavedEntry[] }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the heart, not its touch target, with the screen margin.
+  row: { marginRight: -10 },
+});

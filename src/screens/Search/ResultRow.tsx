@@ -13,10 +13,9 @@ import { formatMoney } from '../../libs/money';
 import { pickBestOffer } from '../../libs/offers/bestOffer';
 import {
   formatChannels,
-  formatOfferEnd,
+  formatOfferDates,
   formatRegion,
 } from '../../libs/offers/offerText';
-import { isOfferValid } from '../../libs/offers/terms';
 import type { ProductSource } from '../../libs/search/sections';
 import { formatCount, joinDetails } from '../../libs/text';
 import type { Offer } from '../../types/offer';
@@ -34,9 +33,8 @@ interface Props {
 interface SourceContent
   extends Pick<ComponentProps<typeof ProductRow>, 'badges' | 'trailing'> {
   caption: string;
+  dates?: string;
 }
-
-const NO_BREAK_SPACE = '\u00a0';
 
 /** "12 times · last Dec 19" or "once · Jun 14" */
 function describePurchases(
@@ -46,10 +44,7 @@ function describePurchases(
   if (lastPurchaseDate === null) {
     return 'returned';
   }
-  const date = formatDate(lastPurchaseDate, today).replace(
-    / /g,
-    NO_BREAK_SPACE,
-  );
+  const date = formatDate(lastPurchaseDate, today);
   return purchaseCount === 1
     ? joinDetails('once', date)
     : joinDetails(formatCount(purchaseCount, 'time'), `last ${date}`);
@@ -83,13 +78,11 @@ function getPurchaseContent(
 }
 
 function getOfferContent(offer: Offer, today: LocalDate): SourceContent {
-  const dates = isOfferValid(offer, today)
-    ? formatOfferEnd(offer, today)
-    : `from ${formatDate(offer.validFrom, today)}`;
   return {
     caption: formatChannels(offer),
-    badges: offer.region !== null && <RegionBadge offer={offer} />,
-    trailing: <DealText offer={offer} caption={dates} />,
+    badges: <RegionBadge offer={offer} />,
+    dates: formatOfferDates(offer, today),
+    trailing: <DealText offer={offer} caption={null} />,
   };
 }
 
@@ -108,7 +101,11 @@ function getSourceContent(
 export function ResultRow({ product, source, matchedKeys, onOpen }: Props) {
   const today = useToday();
   const { itemNumber, title, subtitle, purchase, offers } = product;
-  const { caption, ...content } = getSourceContent(product, source, today);
+  const { caption, dates, ...content } = getSourceContent(
+    product,
+    source,
+    today,
+  );
   return (
     <ProductRow
       {...content}
@@ -117,6 +114,7 @@ export function ResultRow({ product, source, matchedKeys, onOpen }: Props) {
       details={compact([
         subtitle ?? (purchase && formatReadableName(purchase.name)),
         joinDetails(itemNumber && `#${itemNumber}`, caption),
+        dates,
       ])}
       {...(itemNumber !== null && {
         accessory: (

@@ -1,5 +1,6 @@
 import { Button } from '../../components/Button';
 import { DividedRows } from '../../components/DividedRows';
+import { InfoRow } from '../../components/InfoRow';
 import { ListRow } from '../../components/ListRow';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -48,28 +49,25 @@ export function SearchStart({ onSelectQuery, onStartScan }: Props) {
           </DividedRows>
         </Column>
       )}
-      <Column>
+      <Column gap="xs">
         <SectionHeader title="Ways to search" />
-        <DividedRows>
-          <ListRow
-            key="name"
+        <Column gap="lg">
+          <InfoRow
             icon="text-outline"
             title="Use your own words"
-            subtitle={'"Chicken thighs" finds ORGNC BS THG on a receipt.'}
+            message={'"Chicken thighs" finds ORGNC BS THG on a receipt.'}
           />
-          <ListRow
-            key="number"
+          <InfoRow
             icon="keypad-outline"
             title="Type an item number"
-            subtitle="It's on the shelf tag. The first digits are enough."
+            message="It's on the shelf tag. The first digits are enough."
           />
-          <ListRow
-            key="barcode"
+          <InfoRow
             icon="barcode-outline"
             title="Scan or type a barcode"
-            subtitle="Finds a receipt or a saved product."
+            message="Finds a receipt or a saved product."
           />
-        </DividedRows>
+        </Column>
       </Column>
     </ScrollContent>
   );
