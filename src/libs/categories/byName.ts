@@ -15,6 +15,9 @@ const MIN_BRAND_CONFIDENCE = 0.76;
 const MIN_CONTEXT_CONFIDENCE = 0.85;
 /** Receipts flag cases of drinks and paper goods, which stay in the cart at checkout. */
 const BULKY_ITEM_MARKER = '**';
+/** Gas is never matched to offers, so "GAS GRILL" and "FUEL STABIL" must not pass for it. */
+const FUEL_GRADE_NAME =
+  /^[^a-z]*((gas|gasoline|fuel|diesel|unl|unleaded|reg|regular|prem|premium)\b[^a-z]*)+$/i;
 
 /** Raw meat and produce are sold plain: "GARLIC PORK" is a dish, "CHILI LIME" a snack. */
 function findMixtureCategory({ head, matches }: NameAnalysis) {
@@ -101,6 +104,9 @@ function findOverride(
 export const getCategoryByName = memoize((name: string): Category => {
   const analysis = analyzeName(name);
   const category = getBaseCategory(name, analysis);
+  if (category === 'gas' && !FUEL_GRADE_NAME.test(name)) {
+    return 'home';
+  }
   if (category !== 'drinks' && name.includes(BULKY_ITEM_MARKER)) {
     return 'household';
   }

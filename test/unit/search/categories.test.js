@@ -37,6 +37,9 @@ test.each([
   ["the first word of a brand's name", 'VEUVE ROSE', 'drinks'],
   ['a food rather than an inferred non-food', 'HAM SLCKS', 'deli'],
   ['produce with another ingredient', 'MANGO LIME', 'pantry'],
+  ['a compound with two meanings', 'BEEF STEAK', 'meat'],
+  ['a fuel grade', 'REGULAR GAS', 'gas'],
+  ['a product that burns fuel', 'GAS GRILL', 'home'],
   ['descriptors alone', 'SPICY TRIO', 'pantry'],
 ])('the category follows %s', (_, name, expected) => {
   expect(getCategoryByName(name)).toBe(expected);

@@ -9,8 +9,8 @@ beef: beef chuck, beef loin, beef ribs, beef round, beef shank, beef tongue,
   london broil, oxtail, pot roast, prime rib, rib roast, round roast,
   rump roast, shabu, shaved beef, short plate, short ribs, sirloin tip, steak,
   stew meat, top cap, top round, tri tip, tripe, wagyu
-steak: cap steak, chuck eye, filet mignon, flank, flank steak, flap meat,
-  hanger steak, inside skirt, loin steak, new york, picanha, porterhouse,
+steak: beefsteak, cap steak, chuck eye, filet mignon, flank, flank steak,
+  flap meat, hanger steak, inside skirt, loin steak, new york, picanha, porterhouse,
   ribeye, ribeye cap, ribeye steak, sirloin, skirt steak, strip loin,
   strip steak, t bone, tenderloin, tomahawk, top sirloin
 ground beef: beef patty, ground chuck, lean ground, organic ground
