@@ -66,7 +66,13 @@ export async function fetchCatalog(
     clearTimeout(deadline);
   }
   // Progress events are throttled, so a fast download can finish between two.
-  return body.length > MAX_CATALOG_BYTES
-    ? { status: 'failure', failure: 'oversized' }
-    : parseCatalog(body, today);
+  if (body.length > MAX_CATALOG_BYTES) {
+    return { status: 'failure', failure: 'oversized' };
+  }
+  const result = parseCatalog(body, today);
+  // A page that has lost its current dates falls back to a range that ended long ago.
+  const hasOnlyEndedOffers =
+    result.status === 'success' &&
+    result.offers.every(offer => offer.validTo < today);
+  return hasOnlyEndedOffers ? { status: 'failure', failure: 'empty' } : result;
 }

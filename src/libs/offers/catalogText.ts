@@ -7,7 +7,7 @@ export const catalogFailureMessages: Record<CatalogFailure, string> = {
   notFound: "There's no catalog at this address.",
   serverError: "The catalog's server is having trouble.",
   oversized: 'The reply was too large to be a catalog.',
-  empty: 'The reply had no offers in it.',
+  empty: 'The reply had no current offers in it.',
   malformed: "The reply isn't in a form that Haulbook can read.",
   interrupted: "The last update didn't finish.",
 };

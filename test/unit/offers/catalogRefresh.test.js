@@ -193,6 +193,20 @@ describe('a bad response', () => {
     expect(await getCachedOffers()).toEqual(cachedOffers);
   });
 
+  test('a reply whose offers have all ended keeps the cache', async () => {
+    const { device, catalog, server, getCachedOffers } =
+      await createRefreshedApp();
+    const cachedOffers = await getCachedOffers();
+    server.updateConfig({
+      offers: [buildOffer({ validFrom: '2024-05-01', validTo: '2024-05-28' })],
+    });
+    device.clock.advanceTime(SIX_HOURS_MS);
+
+    await catalog.refreshCatalog();
+
+    expect(await getCachedOffers()).toEqual(cachedOffers);
+  });
+
   test('a server that never answers times out', async () => {
     const { catalog, server } = await createApp();
     server.updateConfig({ behavior: 'timeout' });
