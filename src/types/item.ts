@@ -8,7 +8,7 @@ import type { Rate } from './receipt';
 /** A receipt that holds an item. It has no amounts, so every tier may see it. */
 export interface ReceiptEntry {
   receipt: ReceiptReference;
-  kind: 'purchase' | 'return' | 'adjustment' | 'fee';
+  kind: 'purchase' | 'return' | 'adjustment' | 'cancellation' | 'fee';
 }
 
 export interface PurchaseEntry extends ReceiptEntry {

@@ -53,10 +53,11 @@ function getNonPurchaseKind(lines: ParsedLine[]) {
   if (lines.every(line => line.kind === 'fee')) {
     return 'fee';
   }
+  if (sumLineTotals(lines) === 0) {
+    return 'cancellation';
+  }
   const products = lines.filter(line => line.kind === 'product');
-  return sumLineTotals(products) === 0 && sumLineTotals(lines) !== 0
-    ? 'adjustment'
-    : 'return';
+  return sumLineTotals(products) === 0 ? 'adjustment' : 'return';
 }
 
 function listPriceEntries(record: ItemRecord, offers: Offer[]): PriceEntry[] {

@@ -68,6 +68,7 @@ const kindLabels: Record<ReceiptEntry['kind'], string> = {
   purchase: '',
   return: 'Return',
   adjustment: 'Price adjustment',
+  cancellation: 'Voided or exchanged',
   fee: 'Fee',
 };
 

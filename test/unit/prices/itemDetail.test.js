@@ -35,6 +35,14 @@ describe('price history', () => {
     ]);
   });
 
+  test('a voided item is listed as a cancellation, not a return', async () => {
+    const lines = [buildLine(), buildLine({ lineTotal: -1499 })];
+
+    const { entries } = await getHistory([buildReceipt({ lines })]);
+
+    expect(entries).toMatchObject([{ kind: 'cancellation', total: 0 }]);
+  });
+
   test('packages on one receipt form one entry with their mean price', async () => {
     const lines = [4000, 5000].map(unitPrice =>
       buildLine({ ...STEAK, unitPrice }),
