@@ -1,4 +1,4 @@
-import { QueryClient, type Query } from '@tanstack/react-query';
+import { notifyManager, QueryClient, type Query } from '@tanstack/react-query';
 import type { EventBus, Topic } from '../types/events';
 import type { Unsubscribe } from '../types/primitives';
 
@@ -8,6 +8,9 @@ declare module '@tanstack/react-query' {
     queryMeta: { topics: readonly Topic[] };
   }
 }
+
+// The default, a timer, lets a double tap land before `isPending` disables the button.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Queries read local data, so they run offline and go stale only on an event. */
 export function createQueryClient(): QueryClient {
