@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { openServices, startWatchers, type Services } from '../services';
 import { openDemoServices } from '../services/demo';
@@ -28,7 +29,7 @@ async function openSession(device: Device, isDemo: boolean): Promise<Session> {
     queryClient.clear();
     // The member's database stays open for sync and the background task.
     if (isDemo) {
-      services.database.close();
+      services.database.close().catch(noop);
     }
   }
 

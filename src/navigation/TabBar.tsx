@@ -39,7 +39,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               role="tab"
               aria-label={route.name}
               aria-selected={isSelected}
-              onPress={() => navigation.navigate(route.name, route.params)}
+              onPress={() => {
+                navigation.emit({
+                  type: 'tabPress',
+                  target: route.key,
+                  canPreventDefault: true,
+                });
+                navigation.navigate(route.name, route.params);
+              }}
               style={styles.tab}
             >
               <Icon

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { TabHeader } from '../components/Header';
+import { dismissToast } from '../hooks/toastStore';
 import { useAlertPresses } from '../hooks/useAlertPresses';
 import { useCatalogRefresh } from '../hooks/useCatalog';
 import { useIncomingFiles } from '../hooks/useIncomingFiles';
@@ -40,6 +41,7 @@ export function TabNavigator() {
     <Tab.Navigator
       tabBar={renderTabBar}
       screenLayout={renderScreenLayout}
+      screenListeners={{ tabPress: dismissToast }}
       screenOptions={{ headerShown: false }}
     >
       <Tab.Screen name="Home" component={HomeScreen} />

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { generateReceipts } from '../../dev/generators/household';
 import { buildLine, buildReceipt } from '../support/builders';
 import { createAppDriver } from './support/appDriver';
@@ -128,4 +129,17 @@ test('a receipt opened from an item scrolls to that line', async ({
   await app.pressButton(/Dec 28/);
 
   await expect(app.getButton(/^PAPER TOWEL \$14.99/)).toBeInViewport();
+});
+
+test('pressing the active tab scrolls its list to the top', async ({ app }) => {
+  await app.openHome({ receipts: range(30).map(() => buildReceipt()) });
+  await app.openTab('Receipts');
+  const groupHeader = app.getButton(/30 receipts/);
+  await expect(groupHeader).toBeInViewport();
+  await app.scrollToEnd();
+  await expect(groupHeader).not.toBeInViewport();
+
+  await app.openTab('Receipts');
+
+  await expect(groupHeader).toBeInViewport();
 });

@@ -1,6 +1,5 @@
-import { readFileSync } from 'node:fs';
 import { millisecondsInDay } from 'date-fns/constants';
-import { getSamplePath } from './support/appDriver';
+import { getSamplePath, readSample } from '../support/samples';
 import { expect, test } from './support/fixtures';
 
 const countReceipts = app =>
@@ -18,7 +17,7 @@ function openInHaulbook(page, name) {
       const { files, incomingFiles } = window.devControls.device;
       incomingFiles.emitFile(files.addFile(fileName, new Uint8Array(bytes)));
     },
-    [name, [...readFileSync(getSamplePath(name))]],
+    [name, [...readSample(name)]],
   );
 }
 
@@ -62,7 +61,7 @@ test('acceptance check 3: the same file again is already in the archive', async 
 });
 
 test('a damaged PDF does not stop the PDFs chosen with it', async ({ app }) => {
-  const buffer = readFileSync(getSamplePath('return.pdf'));
+  const buffer = readSample('return.pdf');
   const mimeType = 'application/pdf';
   await openImportFromOnboarding(app);
 
@@ -100,4 +99,14 @@ test.describe('on an arbitrary date, beside the developer panel', () => {
     await expect(app.getByText('Top matches')).toBeVisible();
     await expect(app.getByText('Paper Towels, 12 rolls')).toBeVisible();
   });
+});
+
+test('a double tap on Confirm saves once', async ({ app }) => {
+  await openImportFromOnboarding(app);
+  await app.pickFiles('Choose files', getSamplePath('weekly-shop.pdf'));
+
+  await app.getButton('Confirm').dblclick();
+
+  await expect(app.getByText('Top matches')).toBeVisible();
+  await expect(app.getByText('Added 1 receipt')).toBeVisible();
 });

@@ -118,11 +118,11 @@ test.describe('late in the evening', () => {
     await app.openHome({ receipts: [buildReceipt()] });
     await app.openTab('Matches');
     const matchRows = page.getByRole('button', { name: /Bought once/ });
-    await expect(matchRows).toHaveText([/\$11\.99ends today/]);
+    await expect(matchRows).toHaveText([/ends today\$11\.99/]);
 
     await page.clock.fastForward('11:00');
 
-    await expect(matchRows).toHaveText([/\$10\.99to Jan 31/]);
+    await expect(matchRows).toHaveText([/to Jan\s31\$10\.99/]);
   });
 });
 

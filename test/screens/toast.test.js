@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { enterDemo } from '../../src/hooks/appStore';
 import { showToast } from '../../src/hooks/toastStore';
 import { createTestApp } from '../support/testApp';
-import { pressButton, renderHome } from './support/renderApp';
+import { openTab, pressButton, renderHome } from './support/renderApp';
 
 const MESSAGE = 'Removed from Saved';
 
@@ -18,6 +18,16 @@ test('opening a screen dismisses the toast', async () => {
   await pressButton('Settings');
 
   await screen.findByText('Export backup');
+  expect(screen.queryByText(MESSAGE)).not.toBeOnTheScreen();
+});
+
+test('changing tabs dismisses the toast', async () => {
+  await renderHome(await createTestApp());
+  await displayToast();
+
+  await openTab('Saved');
+
+  await screen.findByText('Saved is part of Plus');
   expect(screen.queryByText(MESSAGE)).not.toBeOnTheScreen();
 });
 

@@ -2,7 +2,7 @@ import { partition } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { CatalogBanner } from '../../components/CatalogBanner';
 import { Footnote } from '../../components/Footnote';
-import { List } from '../../components/List';
+import { createSection, List } from '../../components/List';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Column } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -30,10 +30,6 @@ const CHECK_HEADING = {
   caption: 'Not in the total',
 };
 const MARKED_HEADING = { id: 'marked', title: 'Received or dismissed' };
-
-function createSection(heading: Heading, rows: AdjustmentCandidate[]) {
-  return rows.length > 0 ? [heading, ...rows] : [];
-}
 
 function createListItems(details: AdjustmentDetails): ListItem[] {
   const [possible, toCheck] = partition(

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button';
 import { Divider } from '../../components/Divider';
 import { Footnote } from '../../components/Footnote';
 import { IconHeading } from '../../components/IconHeading';
-import { List } from '../../components/List';
+import { createSection, List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { NotificationBanner } from '../../components/NotificationBanner';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -11,16 +11,9 @@ import { Column } from '../../components/Stack';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { QUIET_HOURS_NOTICE } from '../../libs/alerts/deliveryTime';
 import { spacing } from '../../libs/theme/layout';
-import type { SavedEntry, SavedList } from '../../types/saved';
+import type { SavedList } from '../../types/saved';
 import { SavedCard } from './SavedCard';
 import { Suggestions } from './Suggestions';
-
-/** A string is a section title. */
-type ListItem = string | SavedEntry;
-
-function createSection(title: string, entries: SavedEntry[]): ListItem[] {
-  return entries.length > 0 ? [title, ...entries] : [];
-}
 
 export function SavedProductList({ list }: { list: SavedList }) {
   const navigation = useAppNavigation();

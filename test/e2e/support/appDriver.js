@@ -1,9 +1,3 @@
-import { join } from 'node:path';
-
-export function getSamplePath(name) {
-  return join(__dirname, '../../fixtures/samples', name);
-}
-
 /** Drives the app in `page`. Locators match only what the member can see. */
 export function createAppDriver(page, { retailer, clock }) {
   const url = `${process.env.APP_URL}?retailer=${retailer.origin}`;

@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
-import { getSamplePath } from '../support/appDriver';
+import { readSample } from '../../support/samples';
 
-function readSample(name) {
+function createFilePayload(name) {
   return {
     name,
     mimeType: 'text/plain',
-    buffer: readFileSync(getSamplePath(name)),
+    buffer: readSample(name),
   };
 }
 
@@ -23,24 +22,24 @@ export async function tourImport({ app, page, visitState }) {
   await visitState('failure', "Couldn't read this file");
   await app.pickFiles(
     'Choose another file',
-    readSample('weekly-shop-pasted-without-header.txt'),
+    createFilePayload('weekly-shop-pasted-without-header.txt'),
   );
   await visitState('missing-details', 'Warehouse number');
   await app.pressButton('Back');
   await app.pressButton('Paste text');
   await visitState('paste', 'Receipt text');
   await app.pressButton('Back');
-  await app.pickFiles('Choose files', readSample('weekly-shop.pdf'));
+  await app.pickFiles('Choose files', createFilePayload('weekly-shop.pdf'));
   await visitState('preview', 'Sampletown #901');
   await app.pressButton('Confirm');
   await visitState('added', 'Added 1 receipt');
 
   await app.pressButton('Import');
-  await app.pickFiles('Choose files', readSample('weekly-shop.pdf'));
+  await app.pickFiles('Choose files', createFilePayload('weekly-shop.pdf'));
   await visitState('duplicate', 'Already in archive');
   await app.pressButton('Back');
   await app.pickFiles('Choose files', [
-    readSample('retailer-export.json'),
+    createFilePayload('retailer-export.json'),
     invalidFile,
   ]);
   await visitState('review', 'Unreadable');

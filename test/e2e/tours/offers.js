@@ -45,7 +45,7 @@ export async function tourOffline({ app, retailer, visitState }) {
   await app.setOnline(true);
   await visitState('failed-refresh', 'Retry');
 
-  retailer.catalog.configure({
+  retailer.catalog.updateConfig({
     behavior: 'normal',
     offers: [buildOffer({ itemNumber: '999' })],
   });
