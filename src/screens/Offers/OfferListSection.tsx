@@ -9,7 +9,9 @@ import { Footnote } from '../../components/Footnote';
 import { List } from '../../components/List';
 import { LockedList } from '../../components/LockedList';
 import { OfferRow } from '../../components/OfferRow';
+import { QueryView } from '../../components/QueryView';
 import { Column } from '../../components/Stack';
+import { useOffers } from '../../hooks/useOffers';
 import { useOfferSearch } from '../../hooks/useSearch';
 import { AVAILABILITY_DISCLAIMER } from '../../libs/disclaimers';
 import { formatCount } from '../../libs/text';
@@ -21,7 +23,6 @@ import { NoOffers } from './NoOffers';
 interface Props {
   channel: Channel;
   query: string;
-  list: OfferList;
   status: LoadedCatalogStatus;
 }
 
@@ -37,8 +38,13 @@ function useFoundEntries(entries: OfferListEntry[], query: string) {
   }, [entries, offerIds]);
 }
 
-export function OfferListSection({ channel, query, list, status }: Props) {
-  const { entries, lockedCount } = list;
+function OfferRows({
+  channel,
+  query,
+  status,
+  entries,
+  lockedCount,
+}: Props & OfferList) {
   const results = useFoundEntries(entries, query);
   const listRef = useRef<FlashListRef<OfferListEntry>>(null);
 
@@ -91,6 +97,15 @@ export function OfferListSection({ channel, query, list, status }: Props) {
         </>
       }
     />
+  );
+}
+
+/** Mounts once a catalog is cached, so it never shows the empty list from before that. */
+export function OfferListSection(props: Props) {
+  return (
+    <QueryView query={useOffers(props.channel)}>
+      {list => <OfferRows {...props} {...list} />}
+    </QueryView>
   );
 }
 

@@ -2,12 +2,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { CatalogView } from '../../components/CatalogView';
 import { TabHeader } from '../../components/Header';
-import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Column } from '../../components/Stack';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
-import { useOffers } from '../../hooks/useOffers';
 import { spacing } from '../../libs/theme/layout';
 import type { Channel } from '../../types/offer';
 import { OfferListSection } from './OfferListSection';
@@ -21,7 +19,7 @@ const channels = [
 export function OffersScreen() {
   const [channel, setChannel] = useState<Channel>('warehouse');
   const [query, setQuery] = useState('');
-  const offersQuery = useOffers(channel);
+
   return (
     <Screen header={<TabHeader title="Offers" />}>
       <UnderlineTabs<Channel>
@@ -35,16 +33,11 @@ export function OffersScreen() {
             <Column style={styles.search}>
               <SearchField value={query} onChange={setQuery} />
             </Column>
-            <QueryView query={offersQuery}>
-              {list => (
-                <OfferListSection
-                  channel={channel}
-                  query={query.trim()}
-                  list={list}
-                  status={status}
-                />
-              )}
-            </QueryView>
+            <OfferListSection
+              channel={channel}
+              query={query.trim()}
+              status={status}
+            />
           </>
         )}
       </CatalogView>
