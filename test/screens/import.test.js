@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { enterDemo } from '../../src/hooks/appStore';
-import { createTestApp } from '../support/testApp';
 import { readSample } from '../support/samples';
+import { createTestApp } from '../support/testApp';
 import { pressButton, renderHome, selectOption } from './support/renderApp';
 
 const UNDATED_TEXT = '123456 PAPER TOWEL 14.99 Y\nTOTAL 14.99';

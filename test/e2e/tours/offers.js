@@ -1,4 +1,4 @@
-import { buildReceipt } from '../../support/builders';
+import { buildOffer, buildReceipt } from '../../support/builders';
 import { LONG_NAME, openHousehold } from './household';
 
 export async function tourOffers(fixtures) {

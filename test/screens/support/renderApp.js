@@ -2,6 +2,7 @@ import {
   cleanup,
   configure,
   fireEvent,
+  fireEventAsync,
   render,
   screen,
   within,
@@ -40,16 +41,16 @@ export async function renderHome({ device, services }) {
 }
 
 export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
 }
 
 export async function openTab(name) {
   const tabBar = within(await screen.findByLabelText('Main'));
-  fireEvent.press(tabBar.getByRole('tab', { name }));
+  await fireEventAsync.press(tabBar.getByRole('tab', { name }));
 }
 
 /** Selects an underline tab or a chip. */
 export async function selectOption(name) {
   const [option] = await screen.findAllByRole('tab', { name });
-  fireEvent.press(option);
+  await fireEventAsync.press(option);
 }
