@@ -31,14 +31,26 @@ const itemColumns: ColumnMap<{
   is_weighed: row => row.summary.isWeighed,
   is_fee: row => row.summary.isFee,
   former_categories_json: row => row.summary.formerCategories,
-  aggregate_json: row => row.aggregate,
 };
 
-function upsertItems(transaction: SqlExecutor, aggregates: ItemAggregates) {
+async function upsertItems(
+  transaction: SqlExecutor,
+  aggregates: ItemAggregates,
+) {
   const assignments = Object.keys(itemColumns).map(
     column => `${column} = excluded.${column}`,
   );
-  return insertRows(
+  await insertRows(
+    transaction,
+    'item_aggregates',
+    [...aggregates.values()],
+    {
+      item_number: aggregate => aggregate.itemNumber,
+      aggregate_json: aggregate => JSON.stringify(aggregate),
+    },
+    'ON CONFLICT DO UPDATE SET aggregate_json = excluded.aggregate_json',
+  );
+  await insertRows(
     transaction,
     'items',
     Array.from(aggregates.values(), aggregate => ({
@@ -58,7 +70,7 @@ function listItemNumbers(records: ArchiveRecord[]): ItemNumber[] {
 function selectAggregates(transaction: SqlExecutor, itemNumbers: ItemNumber[]) {
   return selectJson<ItemAggregate>(
     transaction,
-    `SELECT aggregate_json AS json FROM items
+    `SELECT aggregate_json AS json FROM item_aggregates
      WHERE item_number IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(itemNumbers)],
   );

@@ -55,9 +55,9 @@ const appendOnlyTables = [
     PRIMARY KEY (receipt_id, position)
   ) STRICT, WITHOUT ROWID`,
 
-  // The last two columns let per-item spend be summed from the index alone.
+  // The last three columns let per-item spend be summed from the index alone.
   `CREATE INDEX line_items_by_item
-   ON line_items (item_number, purchase_date, kind, line_total)`,
+   ON line_items (item_number, purchase_date, kind, line_total, department)`,
 
   `CREATE TABLE receipt_texts (
     receipt_id TEXT PRIMARY KEY REFERENCES receipts DEFERRABLE INITIALLY DEFERRED,
@@ -114,9 +114,14 @@ const derivedTables = [
     is_matchable INTEGER NOT NULL,
     is_weighed INTEGER NOT NULL,
     is_fee INTEGER NOT NULL,
-    former_categories_json TEXT,
-    aggregate_json TEXT NOT NULL
+    former_categories_json TEXT
   ) STRICT, WITHOUT ROWID`,
+
+  // The running state behind `items`. It is large and only appends read it.
+  `CREATE TABLE item_aggregates (
+    item_number TEXT PRIMARY KEY,
+    aggregate_json TEXT NOT NULL
+  ) STRICT`,
 ];
 
 export const archiveSchema = [

@@ -28,7 +28,7 @@ export async function restoreBackupJson({ services }, json, options) {
 export async function selectDerivedRows({ services: { database } }) {
   const items = await database.selectAll('SELECT * FROM items');
   return {
-    items: items.map(item => omit(item, ['last_receipt_id', 'aggregate_json'])),
+    items: items.map(item => omit(item, ['last_receipt_id'])),
     warehouses: await database.selectAll('SELECT * FROM warehouses'),
     shelfPrices: await database.selectAll(
       `SELECT DISTINCT item_number, purchase_date, unit_price, rate_mills, is_return
