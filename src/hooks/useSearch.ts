@@ -1,5 +1,6 @@
 import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
-import { useDeferredValue } from 'react';
+import { noop } from 'es-toolkit';
+import { useDeferredValue, useEffect } from 'react';
 import { showSaveError } from './toastStore';
 import { useServices } from './useServices';
 
@@ -11,7 +12,23 @@ const KEYSTROKE_OPTIONS = {
   meta: { topics: ['archive', 'catalog', 'date', 'entitlement', 'saved'] },
 } as const;
 
-/** A blank `query` has no results, but builds the index ahead of the first keystroke. */
+/** Leaves the first screen time to load and draw. */
+const INDEX_PRELOAD_DELAY_MS = 2000;
+
+/** Builds the index in time slices after launch, so that the first search does not wait for it. */
+export function useSearchIndexPreload(): void {
+  const { search } = useServices();
+  useEffect(() => {
+    // A search repeats a failed build and reports the error.
+    const timer = setTimeout(
+      () => search.updateIndex().catch(noop),
+      INDEX_PRELOAD_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [search]);
+}
+
+/** A blank `query` has no results, but updates the index ahead of the first keystroke. */
 export function useSearchResults(query: string) {
   const { search } = useServices();
   const deferredQuery = useDeferredValue(query.trim());

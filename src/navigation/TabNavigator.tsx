@@ -8,6 +8,7 @@ import { dismissToast } from '../hooks/toastStore';
 import { useAlertPresses } from '../hooks/useAlertPresses';
 import { useCatalogRefresh } from '../hooks/useCatalog';
 import { useIncomingFiles } from '../hooks/useIncomingFiles';
+import { useSearchIndexPreload } from '../hooks/useSearch';
 import { HomeScreen } from '../screens/Home/HomeScreen';
 import { MatchesScreen } from '../screens/Matches/MatchesScreen';
 import { OffersScreen } from '../screens/Offers/OffersScreen';
@@ -36,6 +37,7 @@ export function TabNavigator() {
   useCatalogRefresh();
   useIncomingFiles();
   useAlertPresses();
+  useSearchIndexPreload();
 
   return (
     <Tab.Navigator

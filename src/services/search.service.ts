@@ -172,6 +172,7 @@ export function createSearchService({
   }
 
   return {
+    updateIndex,
     searchAll,
     searchItemNumbers,
     searchOfferIds,
