@@ -15,6 +15,8 @@ const sharedOptions = {
 };
 
 module.exports = {
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {
