@@ -1,4 +1,4 @@
-import { fromByteArray } from 'base64-js';
+import { Buffer } from 'buffer';
 import { createStore } from 'zustand/vanilla';
 import { createBufferedEmitter } from '../../src/libs/emitter';
 import type { FileHandle, Files } from '../../src/types/device/files';
@@ -35,9 +35,9 @@ export function createFakeFiles() {
         await getBlob(file).arrayBuffer(),
       ),
     readBase64: async (file, byteCount) =>
-      fromByteArray(
-        new Uint8Array(await getBlob(file).slice(0, byteCount).arrayBuffer()),
-      ),
+      Buffer.from(
+        await getBlob(file).slice(0, byteCount).arrayBuffer(),
+      ).toString('base64'),
     createTemporaryFile: async name => addFile(name, ''),
     async appendText(file, text) {
       blobsByUri.set(file.uri, new Blob([getBlob(file), text]));

@@ -1,11 +1,12 @@
-import { fromByteArray } from 'base64-js';
+import { Buffer } from 'buffer';
 import type {
   AuthorizationGrant,
   OAuthSettings,
 } from '../../../src/types/device/signIn';
 
 function encodeBase64Url(bytes: Uint8Array): string {
-  return fromByteArray(bytes)
+  return Buffer.from(bytes)
+    .toString('base64')
     .replaceAll('+', '-')
     .replaceAll('/', '_')
     .replaceAll('=', '');
