@@ -88,9 +88,9 @@ describe.each([
   });
 
   test('keeps the alert log', async () => {
-    expect(
-      await alertLogSection.exportRows(services.database),
-    ).toMatchObject([{ itemNumber: '123456', offerId: 'offer-123456' }]);
+    expect(await alertLogSection.exportRows(services.database)).toMatchObject([
+      { itemNumber: '123456', offerId: 'offer-123456' },
+    ]);
   });
 
   test('keeps adjustment marks', async () => {

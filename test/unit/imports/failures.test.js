@@ -1,6 +1,6 @@
 import { PDFDocument, PDFHexString } from 'pdf-lib';
-import { createTestApp } from '../../support/testApp';
 import { readSample } from '../../support/samples';
+import { createTestApp } from '../../support/testApp';
 
 async function createPdf(editDocument) {
   const pdf = await PDFDocument.create();

@@ -5,8 +5,8 @@ import fc from 'fast-check';
 import { createReport } from '../../../dev/inspect/report';
 import { parseCatalog } from '../../../src/libs/offers/parseCatalog';
 import expected from '../../fixtures/samples/expected.json';
-import { createTestDevice } from '../../support/testApp';
 import { readSample } from '../../support/samples';
+import { createTestDevice } from '../../support/testApp';
 import { sumNetByItem } from '../parsing/support';
 
 const {

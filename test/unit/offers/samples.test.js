@@ -1,7 +1,7 @@
 import { parseCatalog } from '../../../src/libs/offers/parseCatalog';
 import expected from '../../fixtures/samples/expected.json';
-import { createTestApp } from '../../support/testApp';
 import { readSample } from '../../support/samples';
+import { createTestApp } from '../../support/testApp';
 
 test('the sample receipts and catalog give the expected matches in order', async () => {
   const { files, matchedItems } = expected.allFilesInThisOrder;
