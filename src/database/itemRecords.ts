@@ -2,13 +2,14 @@ import { groupBy, orderBy } from 'es-toolkit';
 import type { ItemNumber, LocalDate } from '../types/primitives';
 import type { ItemRecord, ShelfPrice } from '../types/purchase';
 import type { SqlExecutor } from '../types/sql';
-import { LINE_FIELDS, RATE_JSON, selectJson } from './archive/records';
+import {
+  LINE_FIELDS,
+  RATE_JSON,
+  selectJson,
+  toJsonBoolean,
+} from './archive/records';
 
 const MIN_DATE: LocalDate = '0000-01-01';
-
-function toJsonBoolean(column: string): string {
-  return `json(iif(${column}, 'true', 'false'))`;
-}
 
 const ITEM_JSON = `json_object('itemNumber', item_number, 'name', name,
   'category', category, 'purchaseCount', purchase_count,

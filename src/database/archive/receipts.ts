@@ -6,13 +6,14 @@ import {
   LINE_FIELDS,
   RECEIPT_FIELDS,
   selectJson,
+  toJsonBoolean,
 } from './records';
 
 export const NEWEST_FIRST =
   'ORDER BY purchase_date DESC, purchase_time DESC, total DESC, key';
 
 /** `clauses` follow `FROM resolved_receipts`: WHERE, ORDER BY and LIMIT. */
-export function selectReceipts(
+function selectReceipts(
   sql: SqlExecutor,
   clauses: string,
   params: SqlValue[],
@@ -41,8 +42,8 @@ export function selectReceiptSummaries(
        'warehouseId', warehouse_id, 'warehouseName', warehouse_name,
        'purchaseDate', purchase_date, 'purchaseTime', purchase_time,
        'itemCount', item_count, 'couponTotal', coupon_total, 'gallons', gallons,
-       'isPriceAdjustment', json(iif(is_price_adjustment, 'true', 'false')),
-       'hiddenFromTotals', json(iif(hidden_from_totals, 'true', 'false')),
+       'isPriceAdjustment', ${toJsonBoolean('is_price_adjustment')},
+       'hiddenFromTotals', ${toJsonBoolean('hidden_from_totals')},
        'warningCount', json_array_length(warnings_json)) AS json
      FROM resolved_receipts ${clauses}`,
     params,

@@ -7,6 +7,10 @@ import type { SqlExecutor, SqlValue } from '../../types/sql';
 // native boundary much faster than one row object per line. A subquery yields
 // plain text, so each is wrapped in json().
 
+export function toJsonBoolean(column: string): string {
+  return `json(iif(${column}, 'true', 'false'))`;
+}
+
 export const RATE_JSON = `iif(rate_mills IS NULL, NULL,
   json_object('mills', rate_mills, 'unit', rate_unit))`;
 
@@ -22,7 +26,7 @@ export const RECEIPT_FIELDS = `'key', key, 'source', source,
   'transactionNumber', transaction_number, 'barcode', barcode,
   'subtotal', subtotal, 'tax', tax, 'total', total,
   'itemsSoldCount', items_sold_count, 'warnings', json(warnings_json),
-  'hiddenFromTotals', json(iif(hidden_from_totals, 'true', 'false')),
+  'hiddenFromTotals', ${toJsonBoolean('hidden_from_totals')},
   'importedAt', imported_at`;
 
 /** `itemCondition` limits the lines and item facts. */
@@ -37,13 +41,13 @@ function createEntryFields(itemCondition = 'true'): string {
     'itemFacts', json((
       SELECT json_group_array(json_object('itemNumber', item_number, 'name', name,
         'department', department, 'unitPrice', unit_price, 'rate', ${RATE_JSON},
-        'isReturn', json(iif(is_return, 'true', 'false'))) ORDER BY position)
+        'isReturn', ${toJsonBoolean('is_return')}) ORDER BY position)
       FROM item_facts WHERE receipt_id = receipts.id AND ${itemCondition}))`;
 }
 
 function createRecordFields(itemCondition?: string): string {
   return `'id', id, ${createEntryFields(itemCondition)},
-    'hasHiddenQuantities', json(iif(has_hidden_quantities, 'true', 'false'))`;
+    'hasHiddenQuantities', ${toJsonBoolean('has_hidden_quantities')}`;
 }
 
 /** Runs a query whose only column is named `json`. */
